@@ -1,0 +1,27 @@
+import type { Unsubscribe } from '@/services/Unsubscribe';
+
+import { createEmitter } from './createEmitter';
+
+/** A value that components read with `useObservable`. */
+export interface Observable<Value> {
+  getValue: () => Value;
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+}
+
+export interface MutableObservable<Value> extends Observable<Value> {
+  setValue: (value: Value) => void;
+}
+
+export function createObservable<Value>(initialValue: Value): MutableObservable<Value> {
+  const changes = createEmitter<[Value]>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    subscribe: changes.subscribe,
+    setValue: (value) => {
+      if (Object.is(value, currentValue)) return;
+      currentValue = value;
+      changes.emit(value);
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+export interface Accessibility {
+  /** Speaks `message` if VoiceOver is on, after the speech in progress. */
+  announceMessage: (message: string) => void;
+  isReduceMotionEnabled: () => boolean;
+  onReduceMotionChange: (listener: () => void) => Unsubscribe;
+}

@@ -17,6 +17,8 @@ export interface StoreDefinition<Data> {
   resetData?: Data;
 }
 
+type Updater<Data> = (data: Data) => Data;
+
 /** No method rejects. Those that write resolve to whether the data in memory is now stored. */
 export interface PersistentStore<Data> extends Observable<StoreState<Data>> {
   /** Reads the stored value unless it is in memory. Calling it in the `error` state retries. */
@@ -25,12 +27,12 @@ export interface PersistentStore<Data> extends Observable<StoreState<Data>> {
    * Applies `updater` in memory, synchronously if the store is ready, then writes. After a failed
    * write the change stays in memory. An unreadable or closed store is left unchanged.
    */
-  update: (updater: (data: Data) => Data) => Promise<boolean>;
+  update: (updater: Updater<Data>) => Promise<boolean>;
   /** Writes the data in memory if it differs from the stored value. */
   flush: () => Promise<boolean>;
   /** Overwrites an unreadable value. */
   reset: () => Promise<boolean>;
-  hasUnsavedChanges: () => boolean;
+  hasFailedWrite: () => boolean;
   /** Refuses further changes and finishes the pending writes. */
   close: () => Promise<void>;
 }
@@ -42,79 +44,64 @@ export function createPersistentStore<Data>(
 ): PersistentStore<Data> {
   const state = createObservable<StoreState<Data>>({ status: 'loading' });
   const enqueueOperation = pLimit(1);
+  /** Updaters received before the data was read, in order. */
+  const deferredUpdaters: Updater<Data>[] = [];
   let savedData: Data | undefined;
-  let hasRejectedRead = false;
+  let hasFailedWrite = false;
   let isClosed = false;
-
-  async function readData(): Promise<Data> {
-    const json = await storage.getItem(key).catch((error: unknown) => {
-      hasRejectedRead = true;
-      throw error;
-    });
-    if (json !== null) return parseStoreValue(json, schema);
-    // AsyncStorage rejects once for an unreadable file, then reports its key as absent.
-    if (hasRejectedRead) throw new Error(`getItem(${key}) returned null after a rejected read`);
-    return defaultData;
-  }
 
   async function loadState(): Promise<void> {
     if (state.getValue().status === 'ready') return;
     try {
-      savedData = await readData();
+      const json = await storage.getItem(key);
+      savedData = json === null ? defaultData : parseStoreValue(json, schema);
     } catch {
+      deferredUpdaters.length = 0;
       state.setValue({ status: 'error' });
       return;
     }
-    state.setValue({ status: 'ready', data: savedData });
-  }
-
-  function hasUnsavedChanges(): boolean {
-    return state.getValue().data !== savedData;
+    let data: Data = savedData;
+    for (const updater of deferredUpdaters.splice(0)) data = updater(data);
+    state.setValue({ status: 'ready', data });
   }
 
   async function writeState(): Promise<boolean> {
     const { status, data } = state.getValue();
     if (status !== 'ready') return false;
-    if (!hasUnsavedChanges()) return true;
+    if (data === savedData && !hasFailedWrite) return true;
     try {
       await storage.setItem(key, serializeStoreValue(data));
+      savedData = data;
+      hasFailedWrite = false;
     } catch {
-      // A rejected write can still change AsyncStorage's cache, so the stored value is unknown.
-      savedData = undefined;
-      onWriteSettled(false);
-      return false;
+      hasFailedWrite = true;
     }
-    savedData = data;
-    onWriteSettled(true);
-    return true;
+    onWriteSettled(!hasFailedWrite);
+    return !hasFailedWrite;
   }
 
-  function applyUpdater(updater: (data: Data) => Data): void {
+  function applyUpdater(updater: Updater<Data>): void {
     const currentState = state.getValue();
-    if (currentState.status !== 'ready') return;
+    if (currentState.status !== 'ready') {
+      deferredUpdaters.push(updater);
+      return;
+    }
     const data = updater(currentState.data);
     if (data !== currentState.data) state.setValue({ status: 'ready', data });
   }
 
-  // Updaters received before the first read, applied in order as soon as it ends.
-  const deferredUpdaters: ((data: Data) => Data)[] = [];
-  state.subscribe(() => {
-    deferredUpdaters.splice(0).forEach(applyUpdater);
-  });
-
   return {
     getValue: state.getValue,
     subscribe: state.subscribe,
-    hasUnsavedChanges,
+    hasFailedWrite: () => hasFailedWrite,
     load: async () => {
       if (state.getValue().status !== 'ready') await enqueueOperation(loadState);
     },
     update: async (updater) => {
       if (isClosed) return false;
-      if (state.getValue().status === 'ready') applyUpdater(updater);
-      else deferredUpdaters.push(updater);
+      applyUpdater(updater);
       return enqueueOperation(async () => {
-        if (deferredUpdaters.length > 0) await loadState();
+        if (deferredUpdaters.includes(updater)) await loadState();
         return writeState();
       });
     },
@@ -128,7 +115,6 @@ export function createPersistentStore<Data>(
       });
     },
     close: async () => {
-      if (isClosed) return;
       isClosed = true;
       await enqueueOperation(writeState);
     },

@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+
+import { createObservable, type Observable } from '@/lib/createObservable';
+import { callWithTimeout } from '@/lib/pause/callWithTimeout';
+import { guardUnreadableKeys } from '@/lib/storage/guardUnreadableKeys';
+import { STORAGE_KEYS } from '@/lib/storage/storeDefinitions';
+import type { Services } from '@/services/Services';
+
+import { createAppRuntime, type AppRuntime } from './createAppRuntime';
+
+export type LifecycleState =
+  { phase: 'starting' | 'deleting' | 'deletionFailed' } | { phase: 'running'; runtime: AppRuntime };
+
+/** Replaces the runtime on a restart and on deletion. At most one runtime exists at a time. */
+export interface AppLifecycle extends Observable<LifecycleState> {
+  /** Stops the current runtime, if any, and starts a new one. */
+  restartRuntime: () => Promise<void>;
+  stopRuntime: () => Promise<void>;
+  deleteAllData: () => Promise<void>;
+  /** Removes the shields until the next restart. The stores stay open for unsaved text. */
+  handleCrash: () => void;
+}
+
+export function createAppLifecycle(services: Services): AppLifecycle {
+  const { clock, notifications, screenTime } = services;
+  const storage = guardUnreadableKeys(services.storage);
+  const state = createObservable<LifecycleState>({ phase: 'starting' });
+  const enqueueTransition = pLimit(1);
+  let runtime: AppRuntime | null = null;
+
+  async function startRuntime(): Promise<void> {
+    runtime = await createAppRuntime({ ...services, storage });
+    state.setValue({ phase: 'running', runtime });
+  }
+
+  async function stopRuntime(): Promise<void> {
+    await runtime?.stop();
+    runtime = null;
+  }
+
+  async function restartRuntime(): Promise<void> {
+    state.setValue({ phase: 'starting' });
+    await stopRuntime();
+    await startRuntime();
+  }
+
+  async function deleteAllData(): Promise<void> {
+    state.setValue({ phase: 'deleting' });
+    await stopRuntime();
+    try {
+      // First, because shields that outlive the stores could not be turned off in the app.
+      await callWithTimeout(clock, screenTime.clearSharedState);
+      await storage.multiRemove(STORAGE_KEYS);
+      await notifications.removeAll();
+    } catch {
+      screenTime.removeAllShields();
+      state.setValue({ phase: 'deletionFailed' });
+      return;
+    }
+    await startRuntime();
+  }
+
+  return {
+    getValue: state.getValue,
+    subscribe: state.subscribe,
+    restartRuntime: () => enqueueTransition(restartRuntime),
+    stopRuntime: () => enqueueTransition(stopRuntime),
+    deleteAllData: () => enqueueTransition(deleteAllData),
+    handleCrash: () => {
+      void runtime?.pause.stop();
+      screenTime.removeAllShields();
+    },
+  };
+}

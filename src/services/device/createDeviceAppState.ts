@@ -1,0 +1,19 @@
+import { AppState as NativeAppState, type AppStateStatus } from 'react-native';
+
+import type { AppState, AppStatus } from '@/services/AppState';
+
+function toAppStatus(status: AppStateStatus): AppStatus {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
+
+export function createDeviceAppState(): AppState {
+  return {
+    getStatus: () => toAppStatus(NativeAppState.currentState),
+    onChange: (listener) => {
+      const subscription = NativeAppState.addEventListener('change', (status) =>
+        listener(toAppStatus(status)),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Replaces the library's background, which VoiceOver would reach before the content. */
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+export function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const showSubscription = Keyboard.addListener('keyboardWillShow', () => setIsVisible(true));
+    const hideSubscription = Keyboard.addListener('keyboardWillHide', () => setIsVisible(false));
+    return () => {
+      showSubscription.remove();
+      hideSubscription.remove();
+    };
+  }, []);
+  return isVisible;
+}

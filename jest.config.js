@@ -1,5 +1,3 @@
-const iosPreset = require('jest-expo/ios/jest-preset');
-
 // A zone with an offset and daylight saving, so that tests can tell local time from UTC.
 process.env.TZ = 'Europe/Berlin';
 
@@ -18,8 +16,19 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 30_000,
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', 'react-native-unistyles/mocks'],
-  transform: iosPreset.transform,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    'react-native-unistyles/mocks',
+    '<rootDir>/src/constants/unistyles.ts',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: {
+    // The caller enables React Compiler, so that the tests run the code that ships.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { SnackbarHost } from '@/components/SnackbarHost';
+import { useIsPauseSheetOpen } from '@/hooks/useIsPauseSheetOpen';
+import { PauseSheet } from '@/screens/pause-sheet/PauseSheet';
+
+import { RootNavigator } from './RootNavigator';
+
+/** From back to front: the navigator with its dialogs, the Pause sheet, the snackbar. */
+export function AppLayers(): ReactNode {
+  const isPauseSheetOpen = useIsPauseSheetOpen();
+  return (
+    <>
+      <View aria-hidden={isPauseSheetOpen} collapsable={false} style={styles.navigator}>
+        <Portal.Host>
+          <RootNavigator />
+        </Portal.Host>
+      </View>
+      <PauseSheet />
+      <SnackbarHost position={isPauseSheetOpen ? 'top' : 'bottom'} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigator: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { useSettings } from '@/hooks/useSettings';
+
+/** Returns a function that leaves the setup screens for Pause home. */
+export function useFinishSetup(): (options: { isFirstSelection: boolean }) => void {
+  const navigation = useNavigation();
+  const { settings, updateSettings } = useSettings();
+
+  return ({ isFirstSelection }) => {
+    const params = { screen: 'Pause', params: { isIntroVisible: isFirstSelection } } as const;
+    if (settings.onboarded) {
+      navigation.dispatch(StackActions.popTo('Tabs', params));
+      return;
+    }
+    updateSettings({ onboarded: true });
+    navigation.reset({ index: 0, routes: [{ name: 'Tabs', params }] });
+  };
+}

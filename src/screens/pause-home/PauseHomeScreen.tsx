@@ -1,0 +1,58 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { StoreFallback } from '@/components/StoreFallback';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useOpenAppPicker } from '@/hooks/useOpenAppPicker';
+import { mayHaveShields } from '@/lib/pause/getPauseStatus';
+import { buildSelectionRequest } from '@/lib/pause/pauseRequest';
+
+import { IntroCard } from './IntroCard';
+import { PauseNotices } from './PauseNotices';
+import { PracticeButtons } from './PracticeButtons';
+import { StatusCard } from './StatusCard';
+import { usePauseStatus } from './usePauseStatus';
+
+type PauseHomeScreenProps = StaticScreenProps<{ isIntroVisible: boolean } | undefined>;
+
+export function PauseHomeScreen({ route }: PauseHomeScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const { clock, createId } = useServices();
+  const { pause } = useRuntime();
+  const status = usePauseStatus();
+  const openAppPicker = useOpenAppPicker();
+  const isPausing = status.kind === 'on' || status.kind === 'unlocked';
+
+  function showSheetForSelection(): void {
+    pause.sheet.showRequest(buildSelectionRequest(createId(), clock.getNow()));
+  }
+
+  return (
+    <Screen header={<TabHeader title="Pause" />}>
+      <StatusCard status={status} />
+      <StoreFallback storeName="settings" />
+      <StoreFallback storeName="appSelection" />
+      <StoreFallback storeName="unlocks" />
+      {isPausing && route.params?.isIntroVisible && (
+        <IntroCard onDismiss={() => navigation.setParams({ isIntroVisible: false })} />
+      )}
+      {isPausing && <PauseNotices />}
+      <PracticeButtons />
+      <Button variant="outline" icon="apps" label="Edit apps" onPress={openAppPicker} />
+      {status.kind === 'unlocked' && (
+        <Button
+          variant="text"
+          label="Bring the pause back now"
+          onPress={() => void pause.cancelUnlocks()}
+        />
+      )}
+      {mayHaveShields(status) && (
+        <Button variant="text" label="Open my apps for a while" onPress={showSheetForSelection} />
+      )}
+    </Screen>
+  );
+}

@@ -13,8 +13,7 @@ export interface ShieldContent {
 }
 
 export function isWithinSeconds(datetime: string, seconds: number, now: Date): boolean {
-  const ageMilliseconds = now.getTime() - Date.parse(datetime);
-  return ageMilliseconds >= 0 && ageMilliseconds < seconds * 1000;
+  return Math.abs(now.getTime() - Date.parse(datetime)) < seconds * 1000;
 }
 
 export function findPendingRequest(

@@ -1,5 +1,22 @@
 import type { ReactNode } from 'react';
 
+import { NightIllustration } from '@/components/illustrations/NightIllustration';
+import { StoreFallback } from '@/components/StoreFallback';
+import { IllustrationCard } from '@/components/ui/IllustrationCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useStore } from '@/hooks/useStore';
+
+import { ReminderForm } from './ReminderForm';
+
 export function ReminderScreen(): ReactNode {
-  return null;
+  const { status } = useStore('settings');
+  return (
+    <Screen header={<ScreenHeader title="Wind-down reminder" />}>
+      <IllustrationCard accent="violet" minHeight={150} maxHeight={220}>
+        <NightIllustration />
+      </IllustrationCard>
+      {status === 'ready' ? <ReminderForm /> : <StoreFallback storeName="settings" />}
+    </Screen>
+  );
 }

@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const YOU_SCENARIOS = {} satisfies Record<string, Scenario>;

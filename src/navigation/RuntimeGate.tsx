@@ -20,7 +20,7 @@ export function RuntimeGate(): ReactNode {
       return <DeletionErrorScreen />;
     case 'running':
       return (
-        <RuntimeContext value={state.runtime}>
+        <RuntimeContext key={state.runtimeId} value={state.runtime}>
           <SnackbarProvider>
             <AppLayers />
           </SnackbarProvider>

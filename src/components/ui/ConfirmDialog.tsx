@@ -1,9 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { BORDER_WIDTHS, RADII, SPACING } from '@/constants/tokens';
+import { useModalLayer } from '@/contexts/ModalCountContext';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -28,7 +29,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const { theme } = useUnistyles();
-  useEffect(() => Keyboard.dismiss(), []);
+  useModalLayer();
 
   return (
     <Portal>

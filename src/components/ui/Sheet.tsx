@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { FadeOut, ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
@@ -11,6 +11,7 @@ import {
   SPACING,
   type AccentName,
 } from '@/constants/tokens';
+import { useModalLayer } from '@/contexts/ModalCountContext';
 import { useIsReduceMotionEnabled } from '@/hooks/useIsReduceMotionEnabled';
 
 import { OVERLAY_STYLE } from './overlayStyle';
@@ -20,8 +21,6 @@ import { SheetHandle } from './SheetHandle';
 
 interface SheetProps {
   accent: AccentName;
-  /** Hides the sibling views from VoiceOver. Defaults to true. */
-  isAccessibilityModal?: boolean;
   /** Called after a swipe down, a tap on the backdrop or VoiceOver's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
@@ -33,21 +32,15 @@ const EXIT_ANIMATION = FadeOut.duration(DURATIONS_MILLISECONDS.fast);
 const REDUCED_MOTION_CONFIG = { duration: 1 };
 
 /** A bottom sheet that is as tall as its content. It is open while mounted. */
-export function Sheet({
-  accent,
-  isAccessibilityModal = true,
-  onDismiss,
-  children,
-}: SheetProps): ReactNode {
+export function Sheet({ accent, onDismiss, children }: SheetProps): ReactNode {
   const { theme } = useUnistyles();
   const insets = useSafeAreaInsets();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useModalLayer();
 
   return (
     <Animated.View
       testID="sheet"
-      accessibilityViewIsModal={isAccessibilityModal}
       onAccessibilityEscape={onDismiss}
       exiting={EXIT_ANIMATION}
       style={OVERLAY_STYLE}

@@ -9,7 +9,8 @@ import type { Services } from '@/services/Services';
 import { createAppRuntime, type AppRuntime } from './createAppRuntime';
 
 export type LifecycleState =
-  { phase: 'starting' | 'deleting' | 'deletionFailed' } | { phase: 'running'; runtime: AppRuntime };
+  | { phase: 'starting' | 'deleting' | 'deletionFailed' }
+  | { phase: 'running'; runtime: AppRuntime; runtimeId: string };
 
 /** Replaces the runtime on a restart and on deletion. At most one runtime exists at a time. */
 export interface AppLifecycle extends Observable<LifecycleState> {
@@ -30,7 +31,7 @@ export function createAppLifecycle(services: Services): AppLifecycle {
 
   async function startRuntime(): Promise<void> {
     runtime = await createAppRuntime({ ...services, storage });
-    state.setValue({ phase: 'running', runtime });
+    state.setValue({ phase: 'running', runtime, runtimeId: services.createId() });
   }
 
   async function stopRuntime(): Promise<void> {

@@ -14,14 +14,8 @@ export function PauseSheet(): ReactNode {
   const state = useObservable(sheet);
   if (state === null) return null;
 
-  // AppLayers hides the navigator from VoiceOver. A modal sheet would hide the snackbar too.
   return (
-    <Sheet
-      key={state.request.eventId}
-      accent="blue"
-      isAccessibilityModal={false}
-      onDismiss={sheet.closeSheet}
-    >
+    <Sheet key={state.request.eventId} accent="blue" onDismiss={sheet.closeSheet}>
       {state.step === 'question' && <PauseQuestion />}
       {state.step === 'putDown' && <PutDownResult onDone={sheet.closeSheet} />}
       {state.step === 'opened' && (

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { cleanup, render } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -33,7 +33,7 @@ export async function launchApp(device: TestDevice) {
   }
 
   function terminateApp() {
-    return runAction(() => screen.unmount());
+    return runAction(cleanup);
   }
 
   await mountApp();

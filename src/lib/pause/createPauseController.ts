@@ -51,10 +51,20 @@ export function createPauseController(services: Services, stores: Stores): Pause
   let tappedRequest: PauseRequest | undefined;
   let isSyncQueued = false;
 
+  /** An Unlock that started after the press shows that an earlier process got the answer. */
+  async function recoverOpenedOutcome(request: PauseRequest): Promise<void> {
+    const unlocks = await queue.guardCall(screenTime.getActiveUnlocks);
+    const unlock = unlocks.find(
+      ({ tokenRef, startedAt }) => tokenRef === request.tokenRef && startedAt >= request.pressedAt,
+    );
+    if (unlock) tracker.updateRequest(request, { outcome: 'opened', openMinutes: unlock.minutes });
+  }
+
   async function readQueuedActions(): Promise<void> {
     const actions = await queue.guardCall(screenTime.getQueuedActions);
     if (actions.some((action) => action.isUnknownToken)) hasUnknownToken.setValue(true);
     const newRequest = tracker.receiveActions(actions);
+    if (newRequest) await recoverOpenedOutcome(newRequest);
     const request = tappedRequest ?? newRequest;
     tappedRequest = undefined;
     sheet.closeIfAnswered();

@@ -29,7 +29,7 @@ export function PauseQuestion(): ReactNode {
   return (
     <>
       {/* Without the breath, both choices fit above the keyboard on a small phone. */}
-      <View aria-hidden style={styles.breath(isKeyboardVisible)}>
+      <View aria-hidden testID="pause-breath" style={styles.breath(isKeyboardVisible)}>
         <SingleBreath />
       </View>
       <Heading autoFocus isCentered style={styles.question}>

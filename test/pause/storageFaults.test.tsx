@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, setSwitch } from '@test/actions';
+import { TOKEN_REF } from '@test/builders';
+import { renderApp } from '@test/renderApp';
+import { openPauseSheet } from '@test/shieldActions';
+
+import { STORAGE_KEYS } from '@/lib/storage/storeDefinitions';
+
+const CORRUPT_VALUE = '{"version":1,"da';
+
+async function relaunchWithCorruptStore(key) {
+  const app = await renderApp();
+  app.storage.values.set(key, CORRUPT_VALUE);
+  await app.relaunchApp();
+  return app;
+}
+
+test.each(STORAGE_KEYS)('the pause works without overwriting a corrupt %s', async (key) => {
+  const app = await relaunchWithCorruptStore(key);
+
+  await openPauseSheet(app);
+  await pressButton('Open for 5 min');
+  expect(app.screenTime.isShielded(TOKEN_REF)).toBe(false);
+  await app.advanceSeconds(300);
+
+  expect(app.screenTime.isShielded(TOKEN_REF)).toBe(true);
+  expect(app.storage.values.get(key)).toBe(CORRUPT_VALUE);
+});
+
+test('a retry that fails again says so', async () => {
+  await relaunchWithCorruptStore('ajar.settings');
+
+  await pressButton('Try again');
+
+  expect(screen.getByText("Still couldn't open your settings.")).toBeOnTheScreen();
+});
+
+test('a cancelled reset leaves the stored value', async () => {
+  const { storage } = await relaunchWithCorruptStore('ajar.appSelection');
+
+  await pressButton('Reset');
+  await pressButton('Not now');
+
+  expect(storage.values.get('ajar.appSelection')).toBe(CORRUPT_VALUE);
+});
+
+test('a confirmed reset makes the store usable', async () => {
+  await relaunchWithCorruptStore('ajar.appSelection');
+
+  await pressButton('Reset');
+  await pressButton('Reset your chosen apps');
+
+  expect(screen.getByText('No apps chosen yet')).toBeOnTheScreen();
+});
+
+test('resetting the settings cannot turn the journal lock off', async () => {
+  const app = await relaunchWithCorruptStore('ajar.settings');
+
+  await pressButton('Reset');
+  await pressButton('Reset your settings');
+
+  expect(app.readStore('settings').journalLockEnabled).toBe(true);
+});
+
+describe('a failed write', () => {
+  async function failSettingsWrite() {
+    const app = await renderApp();
+    app.storage.setWritesFailing(true);
+    await setSwitch('Pausing', false);
+    return app;
+  }
+
+  test('shows the save error again when Retry fails', async () => {
+    await failSettingsWrite();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText("Couldn't save. Try again.")).toBeOnTheScreen();
+  });
+
+  test('is stored by a successful Retry', async () => {
+    const app = await failSettingsWrite();
+    app.storage.setWritesFailing(false);
+
+    await pressButton('Retry');
+
+    expect(app.readStore('settings').pausingEnabled).toBe(false);
+  });
+
+  test('is retried when the app leaves the foreground', async () => {
+    const app = await failSettingsWrite();
+    app.storage.setWritesFailing(false);
+
+    await app.setAppStatus('background');
+
+    expect(app.readStore('settings').pausingEnabled).toBe(false);
+    expect(screen.queryByText("Couldn't save. Try again.")).not.toBeOnTheScreen();
+  });
+});

@@ -44,11 +44,10 @@ function loadTrack({ assetPath, title }: AudioTrack, listener: PlaybackListener)
     const phase = getPhase(status, player.paused);
     if (phase) listener({ phase, positionSeconds: status.currentTime });
   });
-  // Without isLiveStream, expo-audio treats a track whose duration is not loaded yet as live.
   player.setActiveForLockScreen(
     true,
     { title, artist: 'Ajar' },
-    { showSeekBackward: true, showSeekForward: true, isLiveStream: false },
+    { showSeekBackward: true, showSeekForward: true },
   );
 
   return {

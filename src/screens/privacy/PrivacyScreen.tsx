@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -23,48 +21,41 @@ export function PrivacyScreen(): ReactNode {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   return (
-    // The sheet is in a Portal, where `accessibilityViewIsModal` has no siblings to hide.
-    <View aria-hidden={isConfirmingDeletion} collapsable={false} style={styles.fill}>
-      <Screen header={<ScreenHeader title="Privacy & data" />}>
-        <Card accent="blue">
-          <Heading>Everything stays on this phone.</Heading>
-          <AppText variant="secondary" color="mutedText">
-            No account, no ads, no tracking. Ajar never connects to the internet, and keeps nothing
-            about what you listen to.
-          </AppText>
-        </Card>
-        <JournalLockRow />
-        <LinkRow
-          icon="history"
-          title="Pause history"
-          subtitle="See it, or delete any of it"
-          onPress={() => navigation.navigate('PauseHistory')}
-        />
-        <Section label="What is stored">
-          <StoredDataList />
-        </Section>
-        <InfoRow
-          icon="cloud-off-outline"
-          accent="cyan"
-          title="Left out of backups"
-          subtitle="Your data isn't in iCloud or computer backups, so it won't move to a new phone. Deleting Ajar deletes it too."
-        />
-        <Button
-          variant="outline"
-          accent="danger"
-          label="Delete all my data"
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
-        {isConfirmingDeletion && (
-          <Portal>
-            <DeleteDataSheet onDismiss={() => setIsConfirmingDeletion(false)} />
-          </Portal>
-        )}
-      </Screen>
-    </View>
+    <Screen header={<ScreenHeader title="Privacy & data" />}>
+      <Card accent="blue">
+        <Heading>Everything stays on this phone.</Heading>
+        <AppText variant="secondary" color="mutedText">
+          No account, no ads, no tracking. Ajar never connects to the internet, and keeps nothing
+          about what you listen to.
+        </AppText>
+      </Card>
+      <JournalLockRow />
+      <LinkRow
+        icon="history"
+        title="Pause history"
+        subtitle="See it, or delete any of it"
+        onPress={() => navigation.navigate('PauseHistory')}
+      />
+      <Section label="What is stored">
+        <StoredDataList />
+      </Section>
+      <InfoRow
+        icon="cloud-off-outline"
+        accent="cyan"
+        title="Left out of backups"
+        subtitle="Your data isn't in iCloud or computer backups, so it won't move to a new phone. Deleting Ajar deletes it too."
+      />
+      <Button
+        variant="outline"
+        accent="danger"
+        label="Delete all my data"
+        onPress={() => setIsConfirmingDeletion(true)}
+      />
+      {isConfirmingDeletion && (
+        <Portal>
+          <DeleteDataSheet onDismiss={() => setIsConfirmingDeletion(false)} />
+        </Portal>
+      )}
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

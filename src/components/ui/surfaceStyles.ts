@@ -2,7 +2,7 @@ import type { Theme } from '@/constants/themes';
 import { BORDER_WIDTHS, RADII, SHADOW_OFFSETS, type AccentName } from '@/constants/tokens';
 
 interface ShadowStyle {
-  boxShadow: { offsetX: number; offsetY: number; blurRadius: number; color: string }[];
+  boxShadow: string;
   transform: [{ translateX: number }, { translateY: number }];
 }
 
@@ -18,7 +18,7 @@ export function buildShadowStyle(color: string, offset: number, isPressed = fals
   const translation = isPressed ? offset : 0;
   const shadowOffset = offset - translation;
   return {
-    boxShadow: [{ offsetX: shadowOffset, offsetY: shadowOffset, blurRadius: 0, color }],
+    boxShadow: `${shadowOffset}px ${shadowOffset}px 0px ${color}`,
     transform: [{ translateX: translation }, { translateY: translation }],
   };
 }

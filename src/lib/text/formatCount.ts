@@ -1,3 +1,4 @@
+/** A no-break space keeps the number on the same line as its noun. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${count}\u00A0${count === 1 ? singular : plural}`;
 }

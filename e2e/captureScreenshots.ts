@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { PHONE_MODELS } from '../dev/phone/phoneModels';
 import { SCREEN_STATES } from './states';
-import { test } from './support/fixtures';
+import { SMALL_VIEWPORT, test } from './support/fixtures';
 import { waitForStableLayout } from './support/waitForStableLayout';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../screenshots');
@@ -26,7 +26,7 @@ async function captureThemes(page: Page, sizeName: string, stateName: string) {
   }
 }
 
-test.use({ viewport: { width: PHONE_MODELS.small.width, height: PHONE_MODELS.small.height } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 for (const { name, tag, scenario, runSteps } of SCREEN_STATES) {
   for (const { label, fontScale, suffix, models } of TEXT_SIZES) {

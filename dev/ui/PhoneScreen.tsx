@@ -7,7 +7,7 @@ import { useObservable } from '@/hooks/useObservable';
 import { BrowserTimePicker } from '../browser/BrowserTimePicker';
 import type { ScreenLayout } from '../browser/trackScreenLayout';
 import { usePhone } from './PhoneContext';
-import { StatusBar } from './system/StatusBar';
+import { SystemLayers } from './system/SystemLayers';
 
 export function PhoneScreen({ layout }: { layout: ScreenLayout }): ReactNode {
   const phone = usePhone();
@@ -32,8 +32,14 @@ export function PhoneScreen({ layout }: { layout: ScreenLayout }): ReactNode {
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>
       </div>
-      <StatusBar />
-      {insets.bottom > 0 && <div className="home-indicator" />}
+      <SystemLayers />
+      {insets.bottom > 0 && (
+        <div
+          className="home-indicator"
+          title="Home Screen"
+          onClick={() => phone.controls.openApp('Home')}
+        />
+      )}
     </div>
   );
 }

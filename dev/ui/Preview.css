@@ -6,6 +6,9 @@
   --label: #0b1020;
   --secondary-label: #555b6e;
   --tint: #0056cc;
+  --tint-background: #e5f1ff;
+  --panel: #fff;
+  --outline: #dde1ea;
   --grouped-background: #f2f2f7;
   --cell: #fff;
   --fill: rgb(120 120 128 / 14%);
@@ -18,6 +21,9 @@
     --label: #eef2fc;
     --secondary-label: #a5aec6;
     --tint: #7db8ff;
+    --tint-background: #12264a;
+    --panel: #141b31;
+    --outline: #2a3452;
     --grouped-background: #111114;
     --cell: #242428;
     --fill: rgb(120 120 128 / 26%);
@@ -89,11 +95,16 @@
 
 .home-indicator {
   position: absolute;
-  inset: auto 0 8px;
+  inset: auto 0 0;
   width: 134px;
   height: 5px;
   margin: auto;
-  border-radius: 3px;
-  background: var(--label);
-  pointer-events: none;
+  padding: 8px;
+  border-radius: 11px;
+  background: currentColor content-box;
+  cursor: pointer;
+}
+
+.home-screen ~ :is(.status-bar, .home-indicator) {
+  color: #fff;
 }

@@ -7,6 +7,7 @@ import type { Observable } from '@/lib/createObservable';
 
 import type { ScreenLayout } from '../browser/trackScreenLayout';
 import type { SimulatedPhone } from '../phone/createSimulatedPhone';
+import { Panel } from './panel/Panel';
 import { PhoneContext } from './PhoneContext';
 import { PhoneScreen } from './PhoneScreen';
 
@@ -21,6 +22,7 @@ export function Preview({ phone, screenLayout }: PreviewProps): ReactNode {
     <PhoneContext value={phone}>
       <div className="preview" data-framed={layout.isFramed} data-model={layout.modelName}>
         <PhoneScreen layout={layout} />
+        <Panel isFramed={layout.isFramed} />
       </div>
     </PhoneContext>
   );

@@ -1,10 +1,12 @@
 import { JOURNAL_STATES } from './journal';
+import { ONBOARDING_STATES } from './onboarding';
 import { PAUSE_STATES } from './pause';
 import { PLAYER_STATES } from './player';
 import { PRACTICE_STATES } from './practices';
 import { YOU_STATES } from './you';
 
 const STATES_BY_AREA = {
+  onboarding: ONBOARDING_STATES,
   pause: PAUSE_STATES,
   practices: PRACTICE_STATES,
   player: PLAYER_STATES,

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, runAction, selectRadio } from './actions';
 import type { TestApp } from './renderApp';
 
 export function getBreathCount() {
@@ -23,4 +24,22 @@ export async function sampleEachSecond<Value>(
 /** Renders after every second. `advanceSeconds` batches all of its renders into one. */
 export async function stepSeconds(app: TestApp, seconds: number) {
   await sampleEachSecond(app, seconds, () => null);
+}
+
+/** Starts a session from Pause home. */
+export async function startBreathe(patternName = 'Box', length = '1 min') {
+  await pressButton('Breathe');
+  await selectRadio(patternName);
+  await selectRadio(length);
+  await pressButton('Start');
+}
+
+export function rateUrge(rating: number) {
+  const slider = screen.getByTestId('native-slider', { hidden: true });
+  return runAction(() => fireEvent(slider, 'valueChange', rating));
+}
+
+/** Advances Reanimated's frames. The app's clock, and so its JavaScript, stands still. */
+export function advanceAnimations(seconds: number) {
+  return runAction(() => jest.advanceTimersByTime(seconds * 1000));
 }

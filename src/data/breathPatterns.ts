@@ -22,4 +22,4 @@ export const BREATH_PATTERNS: readonly BreathPattern[] = [
   { id: 'even', name: 'Even', inSec: 5, holdInSec: 0, outSec: 5, holdOutSec: 0 },
 ];
 
-export const BREATH_DURATIONS_MINUTES: readonly number[] = [1, 3, 5];
+export const BREATH_DURATIONS_SECONDS: readonly number[] = [60, 180, 300];

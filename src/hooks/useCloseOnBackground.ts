@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+
+/** Closes the focused screen on backgrounding, so that a later link starts its practice afresh. */
+export function useCloseOnBackground(): void {
+  const navigation = useNavigation();
+  const { appState } = useServices();
+  useEffect(
+    () =>
+      appState.onChange((status) => {
+        if (status === 'background' && navigation.isFocused()) navigation.goBack();
+      }),
+    [appState, navigation],
+  );
+}

@@ -52,7 +52,7 @@ function listPhaseFileNames(
   phase: PBXResourcesBuildPhase | PBXCopyFilesBuildPhase | null,
 ): string[] {
   return (phase?.props.files ?? []).map((file) =>
-    path.basename(file.props.fileRef?.props.path ?? ''),
+    path.basename(file.props.fileRef.props.path ?? ''),
   );
 }
 

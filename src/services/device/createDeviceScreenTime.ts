@@ -28,7 +28,7 @@ export function createDeviceScreenTime(): ScreenTime {
   };
 }
 
-/** The Swift tests check the shape of each result against `fixtures/contract.json`. */
+/** The native module returns structured values as JSON. */
 async function parseResult<Result>(json: Promise<string>): Promise<Result> {
   return JSON.parse(await json) as Result;
 }

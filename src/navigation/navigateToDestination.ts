@@ -14,7 +14,8 @@ export function navigateToDestination(
     return;
   }
   const routeName = PRACTICE_ROUTES[destination];
-  if (navigation.getCurrentRoute()?.name === routeName) return;
+  // A timed practice keeps its progress. Each request for stuck scrolling starts a new run.
+  if (destination !== 'stuck' && navigation.getCurrentRoute()?.name === routeName) return;
   navigation.dispatch(StackActions.popTo('Tabs'));
   navigation.navigate(routeName);
 }

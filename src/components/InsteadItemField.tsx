@@ -1,53 +1,42 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_INSTEAD_ITEM_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { useAddInsteadItem } from '@/hooks/useAddInsteadItem';
+import { useInsteadItemForm } from '@/hooks/useInsteadItemForm';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Button } from './ui/Button';
 import { TextField } from './ui/TextField';
 
+interface InsteadItemFieldProps {
+  isInSheet?: boolean;
+  onItemAdded?: (text: string) => void;
+}
+
 /** Adds an item to the Instead List. Text still in the field when it unmounts is added too. */
-export function InsteadItemField({ isInSheet = false }: { isInSheet?: boolean }): ReactNode {
+export function InsteadItemField({
+  isInSheet = false,
+  onItemAdded,
+}: InsteadItemFieldProps): ReactNode {
   const addInsteadItem = useAddInsteadItem();
-  const [text, setText] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  // Adding an item can unmount the field before its cleared state has rendered.
-  const unsavedTextRef = useRef('');
-
-  const addUnsavedText = useEffectEvent(() => addInsteadItem(unsavedTextRef.current));
-  useEffect(() => () => addUnsavedText(), []);
-
-  function changeText(nextText: string): void {
-    unsavedTextRef.current = nextText;
-    setText(nextText);
-    setErrorMessage(null);
-  }
-
-  function submitText(): void {
-    if (text.trim() === '') {
-      setErrorMessage('Type a few words first.');
-      return;
-    }
-    changeText('');
+  const isLargeText = useIsLargeText();
+  const { fieldProps, submitText } = useInsteadItemForm('', (text) => {
     addInsteadItem(text);
-  }
+    onItemAdded?.(text);
+  });
 
   return (
     <View style={styles.row}>
       <View style={styles.field}>
         <TextField
+          {...fieldProps}
           isInSheet={isInSheet}
           label="New Instead List item"
-          placeholder="Add something small"
+          placeholder={isLargeText ? 'Add something' : 'Add something small'}
           accent="amber"
-          lengthLimit={MAX_INSTEAD_ITEM_LENGTH}
-          errorMessage={errorMessage}
-          value={text}
-          onChangeText={changeText}
-          onSubmitEditing={text === '' ? undefined : submitText}
+          onSubmitEditing={fieldProps.value === '' ? undefined : submitText}
         />
       </View>
       <Button

@@ -1,5 +1,6 @@
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { insertItem } from '@/lib/instead/insteadItems';
 import { normalizeSingleLine } from '@/lib/text/normalizeSingleLine';
 
 /** Returns a function that appends `text` to the Instead List. It ignores blank text. */
@@ -10,6 +11,6 @@ export function useAddInsteadItem(): (text: string) => void {
     const text = normalizeSingleLine(typedText);
     if (text === '') return;
     const item = { id: createId(), text, createdAt: clock.getNow().toISOString() };
-    void stores.insteadItems.update((items) => [...items, { ...item, position: items.length }]);
+    void stores.insteadItems.update((items) => insertItem(items, item, items.length));
   };
 }

@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3LightTheme, so that import would bundle all of Paper.
+import { DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './themes';
@@ -21,17 +22,17 @@ export function buildNavigationTheme({ isDark, colors, accents }: Theme): Naviga
 }
 
 export function buildPaperTheme({ isDark, colors, accents }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...PaperDefaultTheme,
+    dark: isDark,
     roundness: RADII.control,
     fonts: {
-      ...baseTheme.fonts,
+      ...PaperDefaultTheme.fonts,
       // Menu items use this style.
       bodyLarge: { ...TYPOGRAPHY.rowTitle, fontWeight: '700', letterSpacing: 0 },
     },
     colors: {
-      ...baseTheme.colors,
+      ...PaperDefaultTheme.colors,
       primary: accents.blue.foregroundColor,
       error: accents.danger.foregroundColor,
       background: colors.background,
@@ -40,6 +41,9 @@ export function buildPaperTheme({ isDark, colors, accents }: Theme): MD3Theme {
       onSurfaceVariant: colors.mutedText,
       outline: colors.outline,
       backdrop: colors.backdrop,
+      onSurfaceDisabled: colors.mutedText,
+      // The background of menus.
+      elevation: { ...PaperDefaultTheme.colors.elevation, level2: colors.surface },
     },
   };
 }

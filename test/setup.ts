@@ -1,13 +1,26 @@
 import { format } from 'node:util';
 
+import { Dimensions } from 'react-native';
+
 // Library animations never advance by themselves. The app's own timers use the fake Clock.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 // Icons render nothing until their font has loaded.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
-/** The bottom sheet logs this because the test renderer has no native views. */
-const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
+// React Native's mock reports a fontScale of 2, which selects the large-text layouts.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+const EXPECTED_WARNINGS = [
+  // From the bottom sheet, because the test renderer has no native views.
+  "Couldn't find the scrollable node handle id!",
+  // From react-native-draggable-flatlist.
+  'InteractionManager has been deprecated',
+];
+
+function isUnexpected(message: string) {
+  return !EXPECTED_WARNINGS.some((warning) => message.startsWith(warning));
+}
 
 let consoleMessages: string[] = [];
 
@@ -22,5 +35,5 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
-  expect(consoleMessages.filter((message) => message !== EXPECTED_WARNING)).toEqual([]);
+  expect(consoleMessages.filter(isUnexpected)).toEqual([]);
 });

@@ -20,7 +20,8 @@ test('records a dismissed pause 60 s after a swipe down', async ({ page, phone }
   await expect(getButton(page, 'Put it down')).toBeInViewport({ ratio: 1 });
   await waitForStableLayout(page);
 
-  await getSheetQuestion(page).hover();
+  // A swipe from the breath covers over half of the sheet, which closes it at any velocity.
+  await page.mouse.move(195, 300);
   await page.mouse.down();
   await page.mouse.move(195, 840, { steps: 12 });
   await page.mouse.up();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading, pressButton } from './support/actions';
+import { getButton, getHeading, openTab, pressButton } from './support/actions';
 import { DESKTOP_VIEWPORT, expect, SMALL_VIEWPORT, test } from './support/fixtures';
 import { getSheetQuestion, getShield } from './support/pauseSteps';
 
@@ -88,6 +88,27 @@ test('200% text stops at the limit of each text style', async ({ page, phone }) 
 
   await expect(page.getByText('Your apps open as usual.')).toHaveCSS('font-size', '28px');
   await expect(getHeading(page, 'Off')).toHaveCSS('font-size', '39px');
+});
+
+test('a field first shown after a theme change has the new theme', async ({ page, phone }) => {
+  await phone.loadScenario('onboarded');
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await pressButton(page, 'Open my apps for a while');
+
+  const field = page.getByLabel('Your answer').locator('..');
+  await expect(field).toHaveCSS('background-color', 'rgb(20, 27, 49)');
+});
+
+test('scrolling the time wheel changes the stored time', async ({ page, phone }) => {
+  await phone.loadScenario('two-weeks');
+  await openTab(page, 'You');
+  await pressButton(page, /^Wind-down reminder/);
+
+  await page.getByRole('spinbutton', { name: 'Hour' }).hover();
+  await page.mouse.wheel(0, 34);
+
+  await expect.poll(() => phone.readStore('settings')).toMatchObject({ windDownTime: '22:30' });
 });
 
 test('Ajar restarts after a render crash', async ({ page, phone }) => {

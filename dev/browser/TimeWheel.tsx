@@ -1,4 +1,11 @@
-import { useLayoutEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type KeyboardEvent,
+  type ReactNode,
+} from 'react';
 
 const ROW_HEIGHT = 34;
 
@@ -22,6 +29,15 @@ export function TimeWheel({ label, options, selectedIndex, onSelect }: TimeWheel
     if (index !== selectedIndex && index in options) onSelect(index);
   }
 
+  const selectScrolledRow = useEffectEvent(() => {
+    if (wheelRef.current) selectIndex(Math.round(wheelRef.current.scrollTop / ROW_HEIGHT));
+  });
+  useEffect(() => {
+    const wheel = wheelRef.current;
+    wheel?.addEventListener('scrollend', selectScrolledRow);
+    return () => wheel?.removeEventListener('scrollend', selectScrolledRow);
+  }, []);
+
   function handleKeyDown(event: KeyboardEvent): void {
     const indexStep = INDEX_STEPS_BY_KEY[event.key];
     if (indexStep === undefined) return;
@@ -39,7 +55,6 @@ export function TimeWheel({ label, options, selectedIndex, onSelect }: TimeWheel
       aria-valuenow={selectedIndex}
       aria-valuetext={options[selectedIndex]}
       onKeyDown={handleKeyDown}
-      onScrollEnd={(event) => selectIndex(Math.round(event.currentTarget.scrollTop / ROW_HEIGHT))}
     >
       {options.map((option, index) => (
         <div key={option} style={{ height: ROW_HEIGHT }} onClick={() => selectIndex(index)}>

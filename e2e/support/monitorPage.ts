@@ -14,7 +14,7 @@ export async function monitorPage(page: Page, baseUrl: string) {
   page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
   page.on('console', (message) => {
     if (message.type() === 'error' && !message.text().includes(EXPECTED_ERROR_TEXT)) {
-      problems.push(`Console error: ${message.text()}`);
+      problems.push(`Console error at ${message.location().url}: ${message.text()}`);
     }
   });
   await page.route(isExternal, (route) => {

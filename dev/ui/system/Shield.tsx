@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useObservable } from '@/hooks/useObservable';
 
-import shieldIcon from '../../../modules/screen-time/ios/targets/ShieldConfiguration/ShieldIcon.png';
+import shieldIcon from '../../../assets/images/splash-light.png';
 import { buildShieldContent } from '../../fakes/screenTime/fakeShieldContent';
 import type { ShieldButton } from '../../fakes/screenTime/fakeShieldPress';
 import { usePhone } from '../PhoneContext';

@@ -37,7 +37,7 @@ export function PracticeEnding({
       header={<ScreenHeader leading="close" title={practiceName} />}
       footer={
         <ButtonPair>
-          <Button variant="outline" label="Go again" onPress={onRepeat} />
+          <Button variant="outline" label="Repeat" onPress={onRepeat} />
           <Button label="Done" onPress={() => navigation.goBack()} />
         </ButtonPair>
       }

@@ -14,12 +14,12 @@ function getStyle(testId: string) {
   return getAnimatedStyle(screen.getByTestId(testId));
 }
 
-test('"Go again" keeps the chosen pattern and length', async () => {
+test('"Repeat" keeps the chosen pattern and length', async () => {
   const app = await renderApp();
   await startBreathe('Even', '3 min');
   await app.advanceSeconds(180);
 
-  await pressButton('Go again');
+  await pressButton('Repeat');
 
   expect(screen.getByRole('radio', { name: 'Even' })).toBeChecked();
   expect(screen.getByRole('radio', { name: '3 min' })).toBeChecked();

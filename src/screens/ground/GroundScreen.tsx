@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { HillsIllustration } from '@/components/illustrations/HillsIllustration';
 import type { IconName } from '@/components/ui/Icon';
 import { IllustrationCard } from '@/components/ui/IllustrationCard';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -10,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { GROUNDING_PRACTICES, type GroundingPracticeId } from '@/data/groundingPractices';
 
+import { MeadowIllustration } from './MeadowIllustration';
 import { RecordingList } from './RecordingList';
 
 const PRACTICE_ICONS: Record<GroundingPracticeId, IconName> = {
@@ -22,8 +22,8 @@ export function GroundScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <Screen header={<TabHeader title="Ground" />}>
-      <IllustrationCard accent="violet" minHeight={88} maxHeight={170}>
-        <HillsIllustration />
+      <IllustrationCard accent="violet" minHeight={88} maxHeight={112}>
+        <MeadowIllustration />
       </IllustrationCard>
       <Section label="When your mind is busy">
         {Object.values(GROUNDING_PRACTICES).map(({ id, title, summary }) => (

@@ -55,12 +55,12 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.illustration.yellow,
   },
   text: {
-    // Fits the longest step, so that the floor stays level from card to card.
-    minHeight: 164,
+    // Fits two lines of each text, so that the floor stays level from card to card.
+    minHeight: 160,
     // Covers the antialiased edge of the illustration.
     marginTop: -1,
     padding: SPACING.screen,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.md,
     backgroundColor: theme.colors.surface,
   },
 }));

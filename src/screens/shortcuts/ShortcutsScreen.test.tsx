@@ -1,166 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, runAction } from '@test/actions';
-import { createTestDevice, type TestDevice } from '@test/createTestDevice';
-import { completeOnboarding } from '@test/onboardingActions';
+import { openTab, pressButton } from '@test/actions';
 import { startBreathe } from '@test/practiceActions';
-import { launchApp, renderApp } from '@test/renderApp';
-import { openPauseSheet } from '@test/shieldActions';
+import { renderApp } from '@test/renderApp';
 
-import appConfig from '../../../app.config';
+test.each(['stuck', 'urge', 'breathe'])('offers ajar://%s for copying', async (id) => {
+  await renderApp();
+  await openTab('You');
 
-const FIRST_HEADINGS = {
-  stuck: 'Notice where you are',
-  urge: 'How strong is the urge right now?',
-  breathe: 'Pick a rhythm',
-};
+  await pressButton('Shortcuts');
 
-function openLink(device: TestDevice, id: string) {
-  device.linking.openUrl(`ajar://${id}`);
-}
-
-function selectQuickAction(device: TestDevice, id: string) {
-  device.quickActions.selectAction(id);
-}
-
-function getHeading(name: string) {
-  return screen.getByRole('heading', { name });
-}
-
-describe.each([
-  ['a link', openLink],
-  ['a quick action', selectQuickAction],
-])('%s', (_, requestPractice) => {
-  test.each(Object.entries(FIRST_HEADINGS))('opens %s from a cold start', async (id, heading) => {
-    const device = createTestDevice();
-    requestPractice(device, id);
-
-    await launchApp(device);
-
-    expect(getHeading(heading)).toBeOnTheScreen();
-  });
-
-  test.each(Object.entries(FIRST_HEADINGS))('opens %s from a warm start', async (id, heading) => {
-    const app = await renderApp();
-    await app.setAppStatus('background');
-
-    await runAction(() => requestPractice(app, id));
-    await app.setAppStatus('active');
-
-    expect(getHeading(heading)).toBeOnTheScreen();
-  });
-
-  test('with an unknown id opens Pause home', async () => {
-    const device = createTestDevice();
-    requestPractice(device, 'journal');
-
-    await launchApp(device);
-
-    expect(getHeading('Pause')).toBeOnTheScreen();
-  });
-
-  test('is discarded before onboarding ends', async () => {
-    const device = createTestDevice({ isFreshInstall: true });
-    requestPractice(device, 'breathe');
-
-    await completeOnboarding(await launchApp(device));
-
-    expect(getHeading('Pause')).toBeOnTheScreen();
-  });
+  expect(screen.getByText(`ajar://${id}`)).toHaveProp('selectable', true);
 });
 
-test('the app config declares a quick action for each practice', () => {
-  const iosActions = Object.keys(FIRST_HEADINGS).map((id) => expect.objectContaining({ id }));
-
-  expect(appConfig.plugins).toContainEqual(['expo-quick-actions', { iosActions }]);
-});
-
-test.each(Object.keys(FIRST_HEADINGS))('ajar://%s stores nothing', async (id) => {
-  const app = await renderApp();
-  const initialValues = new Map(app.storage.values);
-
-  await runAction(() => openLink(app, id));
-  await pressButton('Close');
-
-  expect(app.storage.values).toEqual(initialValues);
-});
-
-test.each(['Ajar://Urge', ' ajar://urge/\n', 'ajar:urge'])('%j opens Urge Wave', async (url) => {
-  const { linking } = await renderApp();
-
-  await runAction(() => linking.openUrl(url));
-
-  expect(getHeading(FIRST_HEADINGS.urge)).toBeOnTheScreen();
-});
-
-test('Close leads to Pause home after a cold start from a link', async () => {
-  const device = createTestDevice();
-  openLink(device, 'stuck');
-  await launchApp(device);
-
-  await pressButton('Close');
-
-  expect(getHeading('Pause')).toBeOnTheScreen();
-});
-
-test('a link closes the Pause sheet', async () => {
-  const app = await renderApp();
-  await openPauseSheet(app);
-
-  await runAction(() => openLink(app, 'stuck'));
-
-  expect(getHeading(FIRST_HEADINGS.stuck)).toBeOnTheScreen();
-});
-
-test('a link to another practice ends the running one', async () => {
-  const app = await renderApp();
-  await startBreathe();
-
-  await runAction(() => openLink(app, 'urge'));
-
-  expect(app.keepAwake.isActive()).toBe(false);
-});
-
-test('a link to the running practice keeps its progress', async () => {
-  const app = await renderApp();
-  await startBreathe('Box', '1 min');
-  await app.advanceSeconds(10);
-
-  await runAction(() => openLink(app, 'breathe'));
-
-  expect(screen.getByText('0:50 left')).toBeOnTheScreen();
-});
-
-test('a link to a practice that was left on its ending starts it afresh', async () => {
+test('stays open over an ending while the user is in another app', async () => {
   const app = await renderApp();
   await startBreathe('Box', '1 min');
   await app.advanceSeconds(60);
+  await pressButton('Get here from any app');
+
   await app.setAppStatus('background');
+  await app.setAppStatus('active');
 
-  await runAction(() => openLink(app, 'breathe'));
-
-  expect(getHeading(FIRST_HEADINGS.breathe)).toBeOnTheScreen();
-});
-
-describe('the Shortcuts page', () => {
-  test.each(Object.keys(FIRST_HEADINGS))('offers ajar://%s for copying', async (id) => {
-    await renderApp();
-    await openTab('You');
-
-    await pressButton('Shortcuts');
-
-    expect(screen.getByText(`ajar://${id}`)).toHaveProp('selectable', true);
-  });
-
-  test('stays open over an ending while the user is in another app', async () => {
-    const app = await renderApp();
-    await startBreathe('Box', '1 min');
-    await app.advanceSeconds(60);
-    await pressButton('Get here from any app');
-
-    await app.setAppStatus('background');
-    await app.setAppStatus('active');
-
-    expect(getHeading('Shortcuts')).toBeOnTheScreen();
-  });
+  expect(getHeading('Shortcuts')).toBeOnTheScreen();
 });

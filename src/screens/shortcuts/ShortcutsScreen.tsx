@@ -44,7 +44,7 @@ export function ShortcutsScreen(): ReactNode {
           subtitle="If your iPhone has one, open Action Button in Settings. Swipe to Shortcut and choose yours."
         />
       </Section>
-      <Section label="With no setting up">
+      <Section label="Or skip the setup">
         <InfoRow
           icon="gesture-tap-hold"
           title="From the Home Screen"

@@ -38,7 +38,7 @@ export function LockReminder({ activity }: { activity: string }): ReactNode {
             Press the side button.
           </Heading>
           <AppText isCentered style={styles.text}>
-            Then set your phone down. It will all be there later.
+            Then set your phone down for a while.
           </AppText>
           {activity !== '' && (
             <AppText variant="rowTitle" isCentered style={styles.activity}>

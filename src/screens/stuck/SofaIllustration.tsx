@@ -9,7 +9,7 @@ export function SofaIllustration(): ReactNode {
   const { illustration } = useUnistyles().theme;
   return (
     <RoomIllustration>
-      <Path d="M272 104H316L350 248H238Z" fill={illustration.yellow} opacity={0.35} stroke="none" />
+      <Path d="M272 104H316L338 248H250Z" fill={illustration.yellow} opacity={0.35} stroke="none" />
       <OutlinedLine d="M294 104V264M278 268H310" color={illustration.white} />
       <Path d="M278 60H310L322 104H266Z" fill={illustration.yellow} />
       <Path d="M44 250H60L56 276H46ZM216 250H232L230 276H220Z" fill={illustration.yellow} />

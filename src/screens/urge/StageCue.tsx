@@ -14,7 +14,8 @@ import { getUrgeCue } from '@/lib/practice/urgeWave';
 export function StageCue({ timer }: { timer: PracticeTimer }): ReactNode {
   const isRunning = useObservable(timer.status) === 'running';
   const cue = getUrgeCue(useObservable(timer.elapsedSeconds), timer.durationSeconds);
-  const visibleStages = useIsLargeText() ? [cue.stage] : URGE_STAGES;
+  const isLargeText = useIsLargeText();
+  const visibleStages = isLargeText ? [cue.stage] : URGE_STAGES;
   useAnnouncement(isRunning ? `${cue.stage}. ${cue.message}` : null);
 
   return (
@@ -28,7 +29,7 @@ export function StageCue({ timer }: { timer: PracticeTimer }): ReactNode {
           </View>
         ))}
       </View>
-      <AppText variant="statement" isCentered style={styles.message}>
+      <AppText variant={isLargeText ? 'rowTitle' : 'statement'} isCentered style={styles.message}>
         {cue.message}
       </AppText>
     </>

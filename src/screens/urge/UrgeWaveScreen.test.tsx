@@ -70,12 +70,12 @@ describe('the stored session', () => {
     expect(app.readStore('urgeSessions')).toMatchObject([{ after: null }]);
   });
 
-  test('is a new one after "Go again"', async () => {
+  test('is a new one after "Repeat"', async () => {
     const app = await renderApp();
     await startWave();
     await finishWave(6);
 
-    await pressButton('Go again');
+    await pressButton('Repeat');
     await pressButton('Start');
 
     expect(app.readStore('urgeSessions')).toMatchObject([{ after: 6 }, { after: null }]);

@@ -13,7 +13,7 @@ export function BirdIllustration(): ReactNode {
       <OutlinedLine d="M-220 226Q60 232 236 196" color={illustration.violet} width={9} />
       <Path d="M234 196Q244 166 278 168Q270 200 234 196Z" fill={illustration.cyan} />
       <Path d="M46 220Q18 204 24 176Q52 188 46 220Z" fill={illustration.cyan} />
-      <Path d="M142 186V208M164 184V204" />
+      <OutlinedLine d="M142 186V206M164 184V203" color={illustration.yellow} width={3} />
       <Path d="M112 150L54 128L62 148L52 162L116 176Z" fill={illustration.violet} />
       <Path d="M206 88L236 80L216 98L234 108L206 110Z" fill={illustration.yellow} />
       <Path

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Ellipse, Path, Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { OutlinedLine } from '@/components/illustrations/OutlinedLine';
 import { RoomIllustration } from '@/components/illustrations/RoomIllustration';
 import { StarShape } from '@/components/illustrations/StarShape';
 
@@ -9,11 +10,12 @@ export function InkIllustration(): ReactNode {
   const { illustration } = useUnistyles().theme;
   return (
     <RoomIllustration>
+      <OutlinedLine d="M174 156L196 116" color={illustration.white} width={3} />
       <Path
         d="M192 122C186 70 232 30 292 26C290 50 280 66 266 78L250 80L256 88Q230 116 192 122Z"
         fill={illustration.white}
       />
-      <Path d="M174 156Q204 92 258 54" />
+      <Path d="M194 119Q218 82 258 54" />
       <Path
         d="M146 150H196V174Q238 180 238 208V258Q238 274 222 274H120Q104 274 104 258V208Q104 180 146 174Z"
         fill={illustration.white}

@@ -14,7 +14,7 @@ import { getUrgeCue } from '@/lib/practice/urgeWave';
 
 import { StillWave } from './StillWave';
 
-const STAGE_PROGRESS: Record<UrgeStage, number> = { Rising: 0.2, Peaking: 0.5, Passing: 0.8 };
+const STAGE_PROGRESS: Record<UrgeStage, number> = { Rising: 0.25, Peaking: 0.5, Passing: 0.86 };
 const FADE_MILLISECONDS = 1000;
 const FADE_IN = FadeIn.duration(FADE_MILLISECONDS).reduceMotion(ReduceMotion.Never);
 const FADE_OUT = FadeOut.duration(FADE_MILLISECONDS).reduceMotion(ReduceMotion.Never);

@@ -10,7 +10,7 @@ import { SceneLayer } from './SceneLayer';
 
 const BACKDROP_BOUNDS = { x: 0, y: 0, width: 342, height: 150 };
 const CLOUD_BOUNDS = { x: -140, y: 10, width: 420, height: 140 };
-const CLOUD_TRAVEL_DISTANCE = 70;
+const CLOUD_TRAVEL_DISTANCE = 52;
 
 /** The sun or moon, and clouds that drift as `progress` runs from 0 to 1. */
 export function SkyLayers({ progress }: { progress: DerivedValue<number> }): ReactNode {
@@ -37,7 +37,7 @@ export function SkyLayers({ progress }: { progress: DerivedValue<number> }): Rea
         )}
       </SceneLayer>
       <SceneLayer bounds={CLOUD_BOUNDS} animatedStyle={cloudStyle}>
-        <CloudShape x={-106} y={132} scale={0.7} />
+        <CloudShape x={-108} y={132} scale={0.7} />
         <CloudShape x={44} y={88} scale={0.8} />
         <CloudShape x={222} y={66} />
       </SceneLayer>

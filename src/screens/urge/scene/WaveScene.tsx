@@ -59,8 +59,7 @@ const styles = StyleSheet.create({
   scene: (scale: number) => ({
     width: SCENE_WIDTH,
     height: SCENE_HEIGHT,
-    transformOrigin: 'bottom',
-    transform: [{ scale }],
+    transform: [{ translateY: (SCENE_HEIGHT * (1 - scale)) / 2 }, { scale }],
   }),
   sky: (extraHeight: number) => ({ top: -extraHeight }),
 });

@@ -36,6 +36,7 @@ test('shows onboarding again', async () => {
 test.each([
   [['Pause tab'], 'No apps chosen yet'],
   [['Journal tab'], 'Nothing written yet'],
+  [['You tab', 'Instead List'], 'Add one small thing'],
   [['You tab', 'Patterns'], 'Not enough yet to see a pattern.'],
   [['You tab', 'Privacy & data', 'Pause history'], 'Nothing here for now'],
 ])('afterwards %j shows "%s"', async (buttonNames, expectedText) => {

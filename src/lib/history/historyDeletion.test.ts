@@ -45,3 +45,12 @@ test('deleting all history keeps only the active Unlocks', async () => {
 
   expect(readStore('unlocks')).toMatchObject([{ state: 'active' }]);
 });
+
+test('deleting all history also empties an unreadable store', async () => {
+  const { stores, readStore } = await loadStores({ pauseEvents: [{ id: 'malformed' }] });
+
+  deleteAllHistory(stores);
+  await flushPromises();
+
+  expect(readStore('pauseEvents')).toEqual([]);
+});

@@ -25,9 +25,12 @@ export function deleteHistoryRecord(stores: Stores, record: HistoryRecord): Undo
     : deleteFromStore(stores.urgeSessions, record);
 }
 
+/** Also overwrites an unreadable store, so the caller must have the user's confirmation. */
 export function deleteAllHistory(stores: Stores): void {
-  void stores.pauseEvents.update(() => []);
-  void stores.urgeSessions.update(() => []);
+  for (const store of [stores.pauseEvents, stores.urgeSessions]) {
+    if (store.getValue().status === 'error') void store.reset();
+    else void store.update(() => []);
+  }
   // A finished Unlock also records when an app was opened.
   void stores.unlocks.update((unlocks) => unlocks.filter(({ state }) => state === 'active'));
 }

@@ -18,15 +18,15 @@ function keepMaxima(candidates, getValue) {
 }
 
 function findStartHourByBruteForce(eventHours) {
-  const fullestSpans = keepMaxima(
+  const peakStartHours = keepMaxima(
     HOURS,
     (startHour) => eventHours.filter((hour) => (hour - startHour + 24) % 24 < 2).length,
   );
-  return Math.min(...keepMaxima(fullestSpans, (startHour) => countEvents(eventHours, startHour)));
+  return Math.min(...keepMaxima(peakStartHours, (startHour) => countEvents(eventHours, startHour)));
 }
 
 test.each([
-  ['prefers the fullest span to the fullest hour', [8, 8, 8, 21, 21, 22, 22], 21, 23],
+  ['compares span counts, not single-hour counts', [8, 8, 8, 21, 21, 22, 22], 21, 23],
   ['starts at the hour that holds every event', [21, 21, 21, 21, 21], 21, 23],
   ['crosses midnight', [23, 23, 0, 0, 12, 12, 12], 23, 1],
   ['ends at midnight', [22, 22, 23], 22, 0],

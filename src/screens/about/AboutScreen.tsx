@@ -46,7 +46,7 @@ export function AboutScreen(): ReactNode {
         <InfoRow
           overline="Icons"
           title="Material Design Icons"
-          subtitle="By Pictogrammers. Apache License 2.0. Drawn with Expo Vector Icons, copyright 2015 Joel Arvidsson and 2020 650 Industries. MIT License."
+          subtitle="By Pictogrammers. Apache License 2.0. Drawn with Expo Vector Icons, copyright Joel Arvidsson and 650 Industries. MIT License."
         />
         <InfoRow
           overline="Voice"

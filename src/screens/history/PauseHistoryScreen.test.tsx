@@ -56,7 +56,7 @@ test('shows the answers as they were given', async () => {
   await openHistory();
 
   expect(screen.getByText(`Hoping to find “${HOPE}”`)).toBeOnTheScreen();
-  expect(screen.getByText('7 before, 0 after')).toBeOnTheScreen();
+  expect(screen.getByText('Urge 7 before, 0 after')).toBeOnTheScreen();
 });
 
 test('deletes one pause', async () => {

@@ -9,7 +9,7 @@ function describeOutcome({ outcome, openMinutes }: PauseEvent): string {
 }
 
 function describeRatings({ before, after }: UrgeSession): string {
-  return after === null ? `${before} before` : `${before} before, ${after} after`;
+  return after === null ? `Urge ${before} before` : `Urge ${before} before, ${after} after`;
 }
 
 /** Every outcome of a pause has the same icon and accent, so that none looks better. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Illustration } from '@/components/illustrations/Illustration';
@@ -30,9 +30,9 @@ export function ConstellationIllustration(): ReactNode {
         strokeWidth={3}
       />
       <G transform="translate(92 112) rotate(-28)" strokeWidth={3}>
-        <Rect x={-54} y={-7} width={18} height={14} fill={illustration.yellow} />
-        <Rect x={-38} y={-12} width={70} height={24} fill={illustration.white} />
-        <Rect x={28} y={-17} width={26} height={34} rx={2} fill={illustration.cyan} />
+        <Path d="M-54-7H-36V7H-54Z" fill={illustration.yellow} />
+        <Path d="M-38-12H32V12H-38Z" fill={illustration.white} />
+        <Path d="M28-17H54V17H28Z" fill={illustration.cyan} />
       </G>
     </Illustration>
   );

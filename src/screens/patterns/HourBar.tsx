@@ -27,8 +27,7 @@ export function HourBar({ hour, fraction, isPeak }: HourBarProps): ReactNode {
     <G transform={`translate(${hour * COLUMN_WIDTH} 0)`}>
       {isPeak && <Rect width={COLUMN_WIDTH} height={CHART_HEIGHT} fill={accent.backgroundColor} />}
       <Rect
-        x={(COLUMN_WIDTH - BAR_WIDTH) / 2}
-        y={CHART_HEIGHT - height}
+        transform={`translate(${(COLUMN_WIDTH - BAR_WIDTH) / 2} ${CHART_HEIGHT - height})`}
         width={BAR_WIDTH}
         height={height}
         fill={isEmpty ? colors.outline : accent.borderColor}

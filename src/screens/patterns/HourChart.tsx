@@ -11,8 +11,9 @@ import { formatCount } from '@/lib/text/formatCount';
 
 import { CHART_HEIGHT, COLUMN_WIDTH, HourBar } from './HourBar';
 
-const AXIS_HOURS = [0, 6, 12, 18];
-const LARGE_TEXT_AXIS_HOURS = [0, 12];
+// Up to `maxFontScale`, "12:00 AM" fits between two labels on a 375 pt screen.
+const DEFAULT_AXIS = { hours: [0, 6, 12, 18], maxFontScale: 1.15 };
+const LARGE_TEXT_AXIS = { hours: [0, 12], maxFontScale: 2 };
 
 interface HourChartProps {
   hourCounts: readonly number[];
@@ -21,7 +22,7 @@ interface HourChartProps {
 }
 
 export function HourChart({ hourCounts, peakWindow, formatHour }: HourChartProps): ReactNode {
-  const axisHours = useIsLargeText() ? LARGE_TEXT_AXIS_HOURS : AXIS_HOURS;
+  const axis = useIsLargeText() ? LARGE_TEXT_AXIS : DEFAULT_AXIS;
   const maxCount = Math.max(1, ...hourCounts);
   const barDescriptions = hourCounts.flatMap((count, hour) =>
     count === 0 ? [] : [`${formatHour(hour)}, ${formatCount(count, 'pause')}.`],
@@ -50,8 +51,14 @@ export function HourChart({ hourCounts, peakWindow, formatHour }: HourChartProps
         ))}
       </Svg>
       <View style={styles.axis}>
-        {axisHours.map((hour) => (
-          <AppText key={hour} variant="secondary" color="mutedText" style={styles.axisLabel}>
+        {axis.hours.map((hour) => (
+          <AppText
+            key={hour}
+            variant="secondary"
+            color="mutedText"
+            maxFontSizeMultiplier={axis.maxFontScale}
+            style={styles.axisLabel}
+          >
             {formatHour(hour)}
           </AppText>
         ))}

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -29,13 +28,22 @@ export function PrivacyScreen(): ReactNode {
           about what you listen to.
         </AppText>
       </Card>
-      <JournalLockRow />
-      <LinkRow
-        icon="history"
-        title="Pause history"
-        subtitle="See it, or delete any of it"
-        onPress={() => navigation.navigate('PauseHistory')}
-      />
+      <Section label="Your controls">
+        <JournalLockRow />
+        <LinkRow
+          icon="history"
+          title="Pause history"
+          subtitle="See it, or delete any of it"
+          onPress={() => navigation.navigate('PauseHistory')}
+        />
+        <LinkRow
+          icon="trash-can-outline"
+          accent="danger"
+          title="Delete all my data"
+          subtitle="Remove it all and start afresh"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </Section>
       <Section label="What is stored">
         <StoredDataList />
       </Section>
@@ -44,12 +52,6 @@ export function PrivacyScreen(): ReactNode {
         accent="cyan"
         title="Left out of backups"
         subtitle="Your data isn't in iCloud or computer backups, so it won't move to a new phone. Deleting Ajar deletes it too."
-      />
-      <Button
-        variant="outline"
-        accent="danger"
-        label="Delete all my data"
-        onPress={() => setIsConfirmingDeletion(true)}
       />
       {isConfirmingDeletion && (
         <Portal>

@@ -1,22 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useTimePicker } from '@/contexts/TimePickerContext';
 import { useObservable } from '@/hooks/useObservable';
 import { useSettings } from '@/hooks/useSettings';
 import { REMINDER_BODY } from '@/lib/reminder/createReminderController';
 import { formatClockTime, parseClockTime } from '@/lib/time/clockTime';
+import type { TimePickerProps } from '@/services/TimePicker';
 
 import { ReminderFaultNotice } from './ReminderFaultNotice';
 
-export function ReminderForm(): ReactNode {
+interface ReminderFormProps {
+  TimePicker: ComponentType<TimePickerProps>;
+}
+
+export function ReminderForm({ TimePicker }: ReminderFormProps): ReactNode {
   const { reminder } = useRuntime();
   const fault = useObservable(reminder.fault);
   const { settings, updateSettings } = useSettings();
-  const TimePicker = useTimePicker();
 
   return (
     <>

@@ -35,7 +35,7 @@ export function YouScreen(): ReactNode {
           onPress={() => navigation.navigate('Patterns')}
         />
         <LinkRow
-          icon="moon-waning-crescent"
+          icon="power-sleep"
           accent="violet"
           title="Wind-down reminder"
           subtitle={reminderSummary}

@@ -4,13 +4,16 @@ import { getButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { startRecording } from './support/playerActions';
 
-/** Presses the scrubber and moves to `fraction` of its width, without releasing. */
+const THUMB_RADIUS = 10;
+
+/** Presses the scrubber and moves to `fraction` of its range, without releasing. */
 async function dragScrubber(page: Page, fraction: number) {
   const box = (await page.getByTestId('native-slider').boundingBox())!;
+  const startX = box.x + THUMB_RADIUS;
   const centerY = box.y + box.height / 2;
-  await page.mouse.move(box.x + 10, centerY);
+  await page.mouse.move(startX, centerY);
   await page.mouse.down();
-  await page.mouse.move(box.x + box.width * fraction, centerY, { steps: 5 });
+  await page.mouse.move(startX + (box.width - 2 * THUMB_RADIUS) * fraction, centerY, { steps: 5 });
 }
 
 async function readElapsedSeconds(page: Page) {
@@ -44,7 +47,7 @@ test('plays on from where the scrubber is released', async ({ page }) => {
   const targetSeconds = await readElapsedSeconds(page);
   await page.mouse.up();
 
-  expect(Math.abs(targetSeconds - 270)).toBeLessThan(10);
+  expect(Math.abs(targetSeconds - 270)).toBeLessThan(3);
   await expect.poll(() => readElapsedSeconds(page)).toBeGreaterThan(targetSeconds);
 });
 

@@ -26,7 +26,7 @@ export function RecordingCover({ recording, phase }: PlayerState): ReactNode {
   const RecordingIllustration = ILLUSTRATIONS[recording.id];
   return (
     <>
-      <IllustrationCard accent="violet" minHeight={140} maxHeight={430}>
+      <IllustrationCard accent="violet" minHeight={140} maxHeight={460}>
         <RecordingIllustration />
       </IllustrationCard>
       <View style={styles.text}>

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { EASING_ANXIETY_SCRIPT } from '@/data/recordings/easingAnxietyScript';
-import { pressButton, runAction } from '@test/actions';
+import { pressButton } from '@test/actions';
 import { renderPlayer } from '@test/playerActions';
 
 const [START_SECONDS, SENTENCE] = EASING_ANXIETY_SCRIPT[2].segments[0];

@@ -53,6 +53,8 @@ module.exports = defineConfig([
         'error',
         { allowInterfaces: 'with-single-extends' },
       ],
+      // react-native-svg deprecates the x and y transforms, whose names Rect's geometry shares.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },

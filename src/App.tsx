@@ -29,7 +29,10 @@ export function App({ services, TimePicker }: AppProps): ReactNode {
     void lifecycle.restartRuntime();
     return () => void lifecycle.stopRuntime();
   }, [lifecycle]);
-  useEffect(() => services.fatalErrors.onFatalError(lifecycle.handleCrash), [lifecycle, services]);
+  useEffect(
+    () => services.fatalErrors.onFatalError(lifecycle.suspendPausing),
+    [lifecycle, services],
+  );
 
   return (
     <ServicesContext value={services}>
@@ -38,7 +41,7 @@ export function App({ services, TimePicker }: AppProps): ReactNode {
           <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
             <PaperProvider theme={buildPaperTheme(theme)}>
               <StatusBar style="auto" />
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={lifecycle.handleCrash}>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={lifecycle.suspendPausing}>
                 <RuntimeGate />
               </ErrorBoundary>
             </PaperProvider>

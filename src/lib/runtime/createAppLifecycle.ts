@@ -19,7 +19,7 @@ export interface AppLifecycle extends Observable<LifecycleState> {
   stopRuntime: () => Promise<void>;
   deleteAllData: () => Promise<void>;
   /** Removes the shields until the next restart. The stores stay open for unsaved text. */
-  handleCrash: () => void;
+  suspendPausing: () => void;
 }
 
 export function createAppLifecycle(services: Services): AppLifecycle {
@@ -45,8 +45,14 @@ export function createAppLifecycle(services: Services): AppLifecycle {
     await startRuntime();
   }
 
+  function suspendPausing(): void {
+    void runtime?.pause.stop();
+    screenTime.removeAllShields();
+  }
+
   async function deleteAllData(): Promise<void> {
     state.setValue({ phase: 'deleting' });
+    suspendPausing();
     await stopRuntime();
     try {
       // First, because shields that outlive the stores could not be turned off in the app.
@@ -54,7 +60,6 @@ export function createAppLifecycle(services: Services): AppLifecycle {
       await storage.multiRemove(STORAGE_KEYS);
       await notifications.removeAll();
     } catch {
-      screenTime.removeAllShields();
       state.setValue({ phase: 'deletionFailed' });
       return;
     }
@@ -67,9 +72,6 @@ export function createAppLifecycle(services: Services): AppLifecycle {
     restartRuntime: () => enqueueTransition(restartRuntime),
     stopRuntime: () => enqueueTransition(stopRuntime),
     deleteAllData: () => enqueueTransition(deleteAllData),
-    handleCrash: () => {
-      void runtime?.pause.stop();
-      screenTime.removeAllShields();
-    },
+    suspendPausing,
   };
 }

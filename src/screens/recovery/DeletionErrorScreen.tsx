@@ -11,7 +11,7 @@ export function DeletionErrorScreen(): ReactNode {
     <RecoveryLayout
       accent="danger"
       title="Couldn't delete everything"
-      message="Some of your data may still be on this phone. Pauses are off for now."
+      message="Some of your data may still be on this phone."
     >
       <Button label="Try again" onPress={() => void lifecycle.deleteAllData()} />
       <Button variant="text" label="Not now" onPress={() => void lifecycle.restartRuntime()} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { useUnistyles } from 'react-native-unistyles';
 
@@ -50,20 +50,22 @@ export function ItemMenu({ label, actions }: ItemMenuProps): ReactNode {
         borderRadius: RADII.card,
       }}
     >
-      {actions.map((action) => {
-        const color = action.isDestructive ? 'danger' : 'text';
-        return (
-          <Menu.Item
-            key={action.label}
-            title={action.label}
-            accessibilityLabel={action.label}
-            containerStyle={{ alignItems: 'center' }}
-            titleStyle={{ color: getForegroundColor(theme, color) }}
-            leadingIcon={() => <Icon name={action.icon} color={color} />}
-            onPress={() => selectAction(action)}
-          />
-        );
-      })}
+      <View role="menu">
+        {actions.map((action) => {
+          const color = action.isDestructive ? 'danger' : 'text';
+          return (
+            <Menu.Item
+              key={action.label}
+              title={action.label}
+              accessibilityLabel={action.label}
+              containerStyle={{ alignItems: 'center' }}
+              titleStyle={{ color: getForegroundColor(theme, color) }}
+              leadingIcon={() => <Icon name={action.icon} color={color} />}
+              onPress={() => selectAction(action)}
+            />
+          );
+        })}
+      </View>
     </Menu>
   );
 }

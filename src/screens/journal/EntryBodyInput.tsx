@@ -12,6 +12,8 @@ import type { EntryDraft } from '@/lib/journal/createEntryDraft';
 import { formatCount } from '@/lib/text/formatCount';
 import { countCharacters } from '@/lib/text/textLength';
 
+import { useCaretScrolling } from './useCaretScrolling';
+
 /** The remaining length is shown once it is below this many characters. */
 const REMAINING_LENGTH_THRESHOLD = 1000;
 
@@ -19,7 +21,8 @@ const REMAINING_LENGTH_THRESHOLD = 1000;
 export function EntryBodyInput({ draft }: { draft: EntryDraft }): ReactNode {
   const { theme } = useUnistyles();
   const body = useObservable(draft.body);
-  const [isInitiallyEmpty] = useState(body === '');
+  const [initialLength] = useState(body.length);
+  const caretScrollingProps = useCaretScrolling(initialLength);
   const { handleChangeText, limitMessage } = useLengthLimit(
     body,
     draft.setBody,
@@ -33,8 +36,9 @@ export function EntryBodyInput({ draft }: { draft: EntryDraft }): ReactNode {
   return (
     <>
       <TextInput
+        {...caretScrollingProps}
         multiline
-        autoFocus={isInitiallyEmpty}
+        autoFocus={initialLength === 0}
         accessibilityLabel="Journal entry"
         placeholder="Start anywhere. It saves as you go."
         placeholderTextColor={theme.colors.mutedText}

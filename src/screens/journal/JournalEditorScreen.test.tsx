@@ -154,6 +154,19 @@ test('a header button dismisses the keyboard', async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
+test('the selection is set again after the keyboard opens, which scrolls to the caret', async () => {
+  await renderEditor();
+  // React Native's mock of TextInput lacks this method.
+  const setSelection = jest.fn();
+  screen.UNSAFE_getByProps({ multiline: true }).instance.setSelection = setSelection;
+  fireEvent(getEditor(), 'focus');
+  fireEvent(getEditor(), 'selectionChange', { nativeEvent: { selection: { start: 2, end: 2 } } });
+
+  await runAction(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(setSelection.mock.calls).toEqual([[2, 2]]);
+});
+
 test('a keystroke renders no view but the input', async () => {
   await renderEditor();
   // A view has a new props object after each render.

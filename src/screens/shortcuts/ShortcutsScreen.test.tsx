@@ -22,5 +22,5 @@ test('stays open over an ending while the user is in another app', async () => {
   await app.setAppStatus('background');
   await app.setAppStatus('active');
 
-  expect(getHeading('Shortcuts')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Shortcuts' })).toBeOnTheScreen();
 });

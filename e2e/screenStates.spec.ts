@@ -7,6 +7,8 @@ import { waitForStableLayout } from './support/waitForStableLayout';
 
 /** The serious and critical axe rules that do not apply on iOS, with the reason for each. */
 const EXCLUDED_RULES = {
+  'aria-required-parent':
+    'iOS has no parent roles. Paper gives its menu items a role but not its menu.',
   'scrollable-region-focusable': 'VoiceOver scrolls by gesture and needs no focusable child.',
 };
 

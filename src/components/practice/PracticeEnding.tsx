@@ -42,7 +42,7 @@ export function PracticeEnding({
         </ButtonPair>
       }
     >
-      <IllustrationCard accent={accent} minHeight={190} maxHeight={380}>
+      <IllustrationCard accent={accent} minHeight={190} maxHeight={440}>
         {illustration}
       </IllustrationCard>
       <Guidance title={title} message={message} />

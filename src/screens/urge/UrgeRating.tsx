@@ -24,7 +24,7 @@ interface UrgeRatingProps {
 export function UrgeRating({ question, rating, onChange }: UrgeRatingProps): ReactNode {
   return (
     <>
-      <IllustrationCard accent="cyan" minHeight={190} maxHeight={380}>
+      <IllustrationCard accent="cyan" minHeight={190} maxHeight={440}>
         <StillWave progress={(rating / MAX_URGE_RATING) * PEAK_PROGRESS} />
       </IllustrationCard>
       <Heading autoFocus>{question}</Heading>

@@ -84,6 +84,12 @@ void describe('the generated Xcode project', () => {
       assert.equal(identifier.replace(/\.[^.]+$/, ''), bundleIdentifier);
     });
 
+    void test(`${extension.name} has the app's version and build number`, () => {
+      const { MARKETING_VERSION, CURRENT_PROJECT_VERSION } = extension.buildSettings;
+      assert.equal(String(MARKETING_VERSION), app.infoPlist.CFBundleShortVersionString);
+      assert.equal(String(CURRENT_PROJECT_VERSION), app.infoPlist.CFBundleVersion);
+    });
+
     void test(`${extension.name} compiles the shared Swift files`, () => {
       const sharedFileNames = readdirSync(path.join(PROJECT_ROOT, TARGETS_DIRECTORY, '_shared'));
       assertIncludesAll(extension.fileNames, sharedFileNames);
@@ -148,6 +154,26 @@ void describe('the native modules', () => {
   void test('keep the quick action of a cold start', () => {
     const source = readProjectFile('node_modules/expo-quick-actions/ios/AppDelegate.swift');
     assert.ok(source.includes('initialAction = shortcutItem'));
+  });
+
+  void test('check the shared_ptr of Unistyles without a Bool conversion', () => {
+    const source = readProjectFile(
+      'node_modules/react-native-unistyles/nitrogen/generated/ios/swift/HybridNativePlatformSpec_cxx.swift',
+    );
+    assert.ok(source.includes('cachedCxxPart.use_count() > 0'));
+  });
+
+  void test('lock the native props that Unistyles writes at a theme change', () => {
+    const source = readProjectFile(
+      'node_modules/react-native-unistyles/cxx/shadowTree/ShadowTreeManager.cpp',
+    );
+    assert.ok(source.includes('family->nativePropsMutex'));
+  });
+
+  // With explicit modules and Xcode 27, Nitro before 0.37.2 crashes at launch on iOS 16 and 17.
+  void test('build without explicit Swift modules', () => {
+    const source = readProjectFile('node_modules/react-native/scripts/react_native_pods.rb');
+    assert.ok(source.includes('build_setting: "SWIFT_ENABLE_EXPLICIT_MODULES", value: "NO"'));
   });
 });
 

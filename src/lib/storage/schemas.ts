@@ -4,10 +4,12 @@ import * as v from 'valibot';
 
 import { URGE_DURATIONS_SECONDS } from '@/constants/limits';
 
+function isDatetime(value: unknown): boolean {
+  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
+}
+
 /** The format of `Date.toISOString`, so two values compare chronologically as strings. */
-const datetimeSchema = v.custom<string>(
-  (value) => typeof value === 'string' && !Number.isNaN(Date.parse(value)),
-);
+const datetimeSchema = v.custom<string>(isDatetime);
 
 export const settingsSchema = v.object({
   onboarded: v.boolean(),
@@ -36,16 +38,33 @@ export const unlockSchema = v.object({
   state: v.picklist(['active', 'expired', 'cancelled']),
 });
 
-export const pauseEventSchema = v.object({
-  id: v.string(),
-  kind: v.picklist(['pause', 'stuck']),
-  at: datetimeSchema,
-  hour: v.number(),
-  weekday: v.number(),
-  outcome: v.picklist(['opened', 'put_down', 'dismissed']),
-  openMinutes: v.nullable(v.number()),
-  hope: v.nullable(v.string()),
-  appLabel: v.null(),
+export interface PauseEvent {
+  id: string;
+  kind: 'pause' | 'stuck';
+  at: string;
+  hour: number;
+  weekday: number;
+  outcome: 'opened' | 'put_down' | 'dismissed';
+  openMinutes: number | null;
+  hope: string | null;
+  appLabel: null;
+}
+
+// `v.object` allocates an object per field, which on a long history costs more than JSON.parse.
+export const pauseEventSchema = v.custom<PauseEvent>((value) => {
+  if (typeof value !== 'object' || value === null) return false;
+  const event: Partial<Record<keyof PauseEvent, unknown>> = value;
+  return (
+    typeof event.id === 'string' &&
+    (event.kind === 'pause' || event.kind === 'stuck') &&
+    isDatetime(event.at) &&
+    typeof event.hour === 'number' &&
+    typeof event.weekday === 'number' &&
+    (event.outcome === 'opened' || event.outcome === 'put_down' || event.outcome === 'dismissed') &&
+    (event.openMinutes === null || typeof event.openMinutes === 'number') &&
+    (event.hope === null || typeof event.hope === 'string') &&
+    event.appLabel === null
+  );
 });
 
 export const urgeSessionSchema = v.object({
@@ -74,7 +93,6 @@ export const insteadItemSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type AppSelection = v.InferOutput<typeof appSelectionSchema>;
 export type Unlock = v.InferOutput<typeof unlockSchema>;
-export type PauseEvent = v.InferOutput<typeof pauseEventSchema>;
 export type UrgeSession = v.InferOutput<typeof urgeSessionSchema>;
 export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;
 export type InsteadItem = v.InferOutput<typeof insteadItemSchema>;

@@ -1,6 +1,6 @@
 import { buildPauseEvent } from '@test/builders';
 
-import { upsertPauseEvent } from './pauseEvents';
+import { upsertPauseEvents } from './pauseEvents';
 
 test.each([
   ['dismissed', 'opened', 'opened'],
@@ -11,7 +11,7 @@ test.each([
 ])('%s followed by %s is stored once as %s', (storedOutcome, outcome, expectedOutcome) => {
   const storedEvent = buildPauseEvent({ outcome: storedOutcome });
 
-  expect(upsertPauseEvent([storedEvent], { ...storedEvent, outcome })).toMatchObject([
+  expect(upsertPauseEvents([storedEvent], [{ ...storedEvent, outcome }])).toMatchObject([
     { outcome: expectedOutcome },
   ]);
 });
@@ -19,7 +19,34 @@ test.each([
 test('replacing a dismissed outcome keeps its hope', () => {
   const storedEvent = buildPauseEvent({ outcome: 'dismissed', hope: 'a break' });
 
-  const events = upsertPauseEvent([storedEvent], { ...storedEvent, outcome: 'opened', hope: null });
+  const events = upsertPauseEvents(
+    [storedEvent],
+    [{ ...storedEvent, outcome: 'opened', hope: null }],
+  );
 
   expect(events).toMatchObject([{ hope: 'a break' }]);
+});
+
+test('a batch resolves stored events at their index and appends new ones in order', () => {
+  const dismissedEvent = buildPauseEvent({ id: 'a', outcome: 'dismissed' });
+  const storedEvents = [dismissedEvent, buildPauseEvent({ id: 'b' })];
+
+  const events = upsertPauseEvents(storedEvents, [
+    buildPauseEvent({ id: 'c' }),
+    { ...dismissedEvent, outcome: 'opened' },
+    buildPauseEvent({ id: 'd' }),
+  ]);
+
+  expect(events).toMatchObject([
+    { id: 'a', outcome: 'opened' },
+    { id: 'b' },
+    { id: 'c' },
+    { id: 'd' },
+  ]);
+});
+
+test('a batch that changes nothing returns the stored array', () => {
+  const storedEvents = [buildPauseEvent()];
+
+  expect(upsertPauseEvents(storedEvents, [{ ...storedEvents[0] }])).toBe(storedEvents);
 });

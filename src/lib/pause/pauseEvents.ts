@@ -1,19 +1,39 @@
 import type { PauseEvent } from '@/lib/storage/schemas';
 
-/**
- * Stores `event` once per id. Only `dismissed` is ever replaced by another outcome.
- * Returns `events` itself when nothing changed, so that nothing is written.
- */
-export function upsertPauseEvent(events: PauseEvent[], event: PauseEvent): PauseEvent[] {
-  const storedEvent = events.findLast(({ id }) => id === event.id);
-  if (!storedEvent) return events.concat(event);
-  if (storedEvent.outcome !== 'dismissed' || event.outcome === 'dismissed') return events;
-
-  const resolvedEvent: PauseEvent = {
+/** Only `dismissed` is ever replaced by another outcome. */
+function mergeOutcome(storedEvent: PauseEvent, event: PauseEvent): PauseEvent {
+  if (storedEvent.outcome !== 'dismissed' || event.outcome === 'dismissed') return storedEvent;
+  return {
     ...storedEvent,
     outcome: event.outcome,
     openMinutes: event.openMinutes,
     hope: event.hope ?? storedEvent.hope,
   };
-  return events.map((item) => (item === storedEvent ? resolvedEvent : item));
+}
+
+/**
+ * Stores each of `events`, whose ids must be distinct, once per id. Weeks of shield presses can
+ * arrive together, so it does not search `storedEvents` for each one. Returns `storedEvents`
+ * itself when nothing changed, so that nothing is written.
+ */
+export function upsertPauseEvents(
+  storedEvents: PauseEvent[],
+  events: readonly PauseEvent[],
+): PauseEvent[] {
+  const unmatchedEvents = new Map(events.map((event) => [event.id, event]));
+  const mergedEvents = storedEvents.map((storedEvent) => {
+    const event = unmatchedEvents.get(storedEvent.id);
+    if (!event) return storedEvent;
+    unmatchedEvents.delete(event.id);
+    return mergeOutcome(storedEvent, event);
+  });
+
+  const isUnchanged =
+    unmatchedEvents.size === 0 &&
+    mergedEvents.every((event, index) => event === storedEvents[index]);
+  return isUnchanged ? storedEvents : mergedEvents.concat([...unmatchedEvents.values()]);
+}
+
+export function upsertPauseEvent(events: PauseEvent[], event: PauseEvent): PauseEvent[] {
+  return upsertPauseEvents(events, [event]);
 }

@@ -8,7 +8,7 @@ import { StepProgress } from '@/components/ui/StepProgress';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { upsertPauseEvent } from '@/lib/pause/pauseEvents';
+import { upsertPauseEvents } from '@/lib/pause/pauseEvents';
 import { buildStuckEvent, type StuckOutcome } from '@/lib/practice/buildStuckEvent';
 
 import { ActivityStep } from './ActivityStep';
@@ -32,7 +32,7 @@ export function StuckScreen(): ReactNode {
 
   function recordOutcome(outcome: StuckOutcome): void {
     const event = buildStuckEvent(eventId, clock.getNow(), outcome);
-    void stores.pauseEvents.update((events) => upsertPauseEvent(events, event));
+    void stores.pauseEvents.update((events) => upsertPauseEvents(events, [event]));
   }
 
   function showNextStep(): void {

@@ -1,7 +1,7 @@
 import type { JournalEntry } from '@/lib/storage/schemas';
 
 /** Combining accents, Hebrew and Arabic vowel points, and the emoji variation selector. */
-const IGNORED_MARK_PATTERN = /[\u0300-\u036F]|[\u0591-\u05C7]|[\u064B-\u065F]|\uFE0F/g;
+const IGNORED_MARK_PATTERN = /[\uFE0F\u0300-\u036F\u0591-\u05C7\u064B-\u065F]/g;
 
 /** Letters that Unicode does not decompose, and the quotes that Smart Punctuation types. */
 const CHARACTER_REPLACEMENTS: Record<string, string> = {
@@ -18,7 +18,8 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 };
-const REPLACED_PATTERN = new RegExp(Object.keys(CHARACTER_REPLACEMENTS).join('|'), 'g');
+// One character class, because Hermes tries each branch of an alternation at every index.
+const REPLACED_PATTERN = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`, 'g');
 
 const EXCERPT_WORDS_BEFORE = 3;
 const EXCERPT_WORDS_AFTER = 20;

@@ -25,7 +25,8 @@ export const DARK_COLORS: typeof LIGHT_COLORS = {
   text: '#EEF2FC',
   mutedText: '#A5AEC6',
   outline: '#2A3452',
-  textOnFill: '#0B1020',
+  // Differs from the light `text`: after a theme change, React skips a colour it believes is set.
+  textOnFill: '#0B1021',
   buttonShadow: '#24569B',
   backdrop: 'rgba(2, 3, 8, 0.7)',
 };

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { BORDER_WIDTHS, RADII, SPACING } from '@/constants/tokens';
@@ -29,7 +31,11 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const { theme } = useUnistyles();
+  const navigation = useNavigation();
+  const frame = useSafeAreaFrame();
   useModalLayer();
+  // A link can open another screen while the dialog is visible.
+  useEffect(() => navigation.addListener('blur', onCancel), [navigation, onCancel]);
 
   return (
     <Portal>
@@ -37,7 +43,8 @@ export function ConfirmDialog({
         visible
         onDismiss={onCancel}
         style={{
-          maxHeight: '90%',
+          // On iOS, Paper resolves a percentage against the dialog's own height.
+          maxHeight: frame.height * 0.85,
           backgroundColor: theme.colors.surface,
           borderColor: theme.accents.danger.borderColor,
           borderWidth: BORDER_WIDTHS.card,

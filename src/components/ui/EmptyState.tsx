@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { SPACING, type AccentName } from '@/constants/tokens';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 
 import { AppText } from './AppText';
 import { Heading } from './Heading';
@@ -25,11 +27,15 @@ export function EmptyState({
   message,
   autoFocus,
 }: EmptyStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      <IllustrationCard accent={accent} minHeight={150} maxHeight={208}>
-        {illustration}
-      </IllustrationCard>
+      {!(isLargeText && isShortScreen) && (
+        <IllustrationCard accent={accent} minHeight={150} maxHeight={208}>
+          {illustration}
+        </IllustrationCard>
+      )}
       <Heading isCentered autoFocus={autoFocus} style={styles.title}>
         {title}
       </Heading>

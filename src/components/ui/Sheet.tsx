@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeOut, ReduceMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import {
@@ -34,9 +34,15 @@ const REDUCED_MOTION_CONFIG = { duration: 1 };
 /** A bottom sheet that is as tall as its content. It is open while mounted. */
 export function Sheet({ accent, onDismiss, children }: SheetProps): ReactNode {
   const { theme } = useUnistyles();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   useModalLayer();
+
+  // The library never calls onClose if the content's height changes during the closing animation.
+  function handleAnimate(_fromIndex: number, _toIndex: number, _fromY: number, toY: number): void {
+    if (toY >= Math.floor(frame.height)) onDismiss();
+  }
 
   return (
     <Animated.View
@@ -50,9 +56,9 @@ export function Sheet({ accent, onDismiss, children }: SheetProps): ReactNode {
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
-        enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         topInset={insets.top}
+        onAnimate={handleAnimate}
         onClose={onDismiss}
         overrideReduceMotion={ReduceMotion.Never}
         animationConfigs={isReduceMotionEnabled ? REDUCED_MOTION_CONFIG : undefined}

@@ -1,7 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -52,16 +50,12 @@ export function PlayerScreen({
     );
 
   return (
-    <View onMagicTap={primaryAction.onPress} style={styles.fill}>
-      <Screen header={header} footer={footer} isScrollable={!isTranscriptVisible}>
-        {isTranscriptVisible ? (
-          <Transcript recording={recording} />
-        ) : (
-          <RecordingCover recording={recording} phase={phase} />
-        )}
-      </Screen>
-    </View>
+    <Screen header={header} footer={footer} isScrollable={!isTranscriptVisible}>
+      {isTranscriptVisible ? (
+        <Transcript recording={recording} />
+      ) : (
+        <RecordingCover recording={recording} phase={phase} />
+      )}
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,6 +2,9 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Accessibility } from '@/services/Accessibility';
 
+/** Effects can run before the native view is mounted, and a sheet or card must slide in first. */
+const FOCUS_DELAY_MILLISECONDS = 400;
+
 export function createDeviceAccessibility(): Accessibility {
   const listeners = new Set<() => void>();
   let isReduceMotionEnabled = false;
@@ -17,7 +20,12 @@ export function createDeviceAccessibility(): Accessibility {
   return {
     announceMessage: (message) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
-    focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+    focusElement: (element) => {
+      setTimeout(
+        () => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+        FOCUS_DELAY_MILLISECONDS,
+      );
+    },
     isReduceMotionEnabled: () => isReduceMotionEnabled,
     onReduceMotionChange: (listener) => {
       listeners.add(listener);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildPickerResult } from '@dev/fakes/screenTime/fakeSelection';
+import { buildPauseEvent as buildEventAt } from '@dev/scenarios/builders';
 
 import type {
   AppSelection,
@@ -37,19 +38,7 @@ export function buildUnlock(overrides: Partial<Unlock> = {}): Unlock {
 
 /** `hour` and `weekday` follow `at` unless they are overridden. */
 export function buildPauseEvent(overrides: Partial<PauseEvent> = {}): PauseEvent {
-  const time = new Date(overrides.at ?? START_TIME);
-  return {
-    id: randomUUID(),
-    kind: 'pause',
-    at: time.toISOString(),
-    hour: time.getHours(),
-    weekday: time.getDay(),
-    outcome: 'put_down',
-    openMinutes: null,
-    hope: null,
-    appLabel: null,
-    ...overrides,
-  };
+  return buildEventAt(new Date(overrides.at ?? START_TIME), overrides);
 }
 
 export function buildUrgeSession(overrides: Partial<UrgeSession> = {}): UrgeSession {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { dismissSheet, pressButton, runAction } from '@test/actions';
 import { TOKEN_REF } from '@test/builders';
 import { createPopulatedDevice, expectNoData } from '@test/deletionActions';
+import { deferNextCall } from '@test/deferNextCall';
 import { launchApp } from '@test/renderApp';
 import { openPauseSheet } from '@test/shieldActions';
 import { deleteAllData, openYouRow, setReminderTime } from '@test/youActions';
@@ -14,17 +15,6 @@ const STEPS = [
   ['storage', 'multiRemove'],
   ['notifications', 'removeAll'],
 ];
-
-/** Holds the next call of `service[methodName]`. Returns a function that lets it proceed. */
-function deferNextCall(service, methodName) {
-  const callMethod = service[methodName];
-  let resumeCall;
-  jest.spyOn(service, methodName).mockImplementationOnce(async (...values) => {
-    await new Promise((resolve) => (resumeCall = resolve));
-    return callMethod(...values);
-  });
-  return () => runAction(resumeCall);
-}
 
 async function deleteWithFailedStep(serviceName, methodName) {
   const app = await launchApp(createPopulatedDevice());
@@ -113,7 +103,7 @@ test.each([
   await changeReminderTime();
 
   await deleteAllData();
-  await resumeCall();
+  await runAction(resumeCall);
 
   expectNoData(app);
 });

@@ -51,8 +51,8 @@ test.each([
     invariant: 'One event per request',
     injectDefect: () =>
       jest
-        .spyOn(pauseEvents, 'upsertPauseEvent')
-        .mockImplementation((events, event) => [...events, event]),
+        .spyOn(pauseEvents, 'upsertPauseEvents')
+        .mockImplementation((storedEvents, events) => [...storedEvents, ...events]),
   },
   {
     defect: 'failed writes are reported as saved',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@test/actions';
 import { TOKEN_REF } from '@test/builders';
+import { crashRender } from '@test/crashRender';
 import { launchApp, renderApp } from '@test/renderApp';
 import { openPauseSheet, pressShieldButton } from '@test/shieldActions';
 
@@ -147,16 +148,6 @@ test('Pause home suggests choosing apps again after an unknown token', async () 
 });
 
 describe('a render crash', () => {
-  async function crashRender(app) {
-    const uses24HourClock = jest.spyOn(app.locale, 'uses24HourClock').mockImplementation(() => {
-      throw new Error('Render failure');
-    });
-    // React logs each error that a boundary catches.
-    jest.mocked(console.error).mockImplementation(() => {});
-    await app.relaunchApp();
-    uses24HourClock.mockRestore();
-  }
-
   test('removes the shields and says so', async () => {
     const app = await renderApp();
 

@@ -123,3 +123,11 @@ test('a pending autosave writes nothing after all data is deleted', async () => 
 
   expect([...storage.values.keys()]).toEqual([]);
 });
+
+test('the entry returned for Undo ignores keys typed over a full selection', async () => {
+  const { draft } = await openDraft();
+
+  for (const body of ['a', 'ab', 'a', '']) draft.setBody(body);
+
+  expect(draft.deleteIfEmptied()?.body).toBe('Stored');
+});

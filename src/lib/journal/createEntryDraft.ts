@@ -82,8 +82,10 @@ export function createEntryDraft(
     deleteEntry,
     setBody: (nextBody) => {
       const isDeletion = nextBody.length < body.getValue().length;
+      // Keys typed over a full selection must not become all that Undo restores.
+      const isFragment = nextBody.length < bodyBeforeDeletions.length / 2;
       body.setValue(nextBody);
-      if (!isDeletion && !isBlank()) bodyBeforeDeletions = nextBody;
+      if (!isDeletion && !isFragment && !isBlank()) bodyBeforeDeletions = nextBody;
       scheduleSave();
     },
     setPromptId: (nextPromptId) => {

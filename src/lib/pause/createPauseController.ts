@@ -24,7 +24,10 @@ export interface PauseController extends Pick<
   hasFault: Observable<boolean>;
   /** True after a shield reported a token outside the selection, until the next saved selection. */
   hasUnknownToken: Observable<boolean>;
+  pendingRequest: Observable<PauseRequest | null>;
   syncPauseState: () => void;
+  /** Drops the presses that are not yet in the history, for when the history is deleted. */
+  discardRequests: () => void;
   handleNotificationTap: (tap: NotificationTap) => void;
   /** Null clears the selection. Saving a first selection turns pausing on. */
   saveSelection: (selection: PickerResult | null) => void;
@@ -111,7 +114,12 @@ export function createPauseController(services: Services, stores: Stores): Pause
     requestAccess: shields.requestAccess,
     hasFault: queue.hasFault,
     hasUnknownToken,
+    pendingRequest: recorder.pendingRequest,
     syncPauseState,
+    discardRequests: () => {
+      tracker.discardRequests();
+      recorder.recordEvents();
+    },
     handleNotificationTap: ({ data }) => {
       if (!isPauseRequest(data)) return;
       tappedRequest = data;

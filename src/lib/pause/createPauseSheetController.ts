@@ -64,9 +64,10 @@ export function createPauseSheetController(
     closeSheet,
     showRequest: (request) => {
       if (tracker.trackRequest(request).outcome !== null) return;
-      if (state.getValue()?.request.eventId === request.eventId) return;
-      setVisibility(false);
-      state.setValue({ request, step: 'question' });
+      if (state.getValue()?.request.eventId !== request.eventId) {
+        setVisibility(false);
+        state.setValue({ request, step: 'question' });
+      }
       setVisibility(appState.getStatus() !== 'background');
     },
     setHope: (hope) => updateCurrentRequest({ hope }),

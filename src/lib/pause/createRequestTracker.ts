@@ -17,7 +17,8 @@ export interface TrackedRequest extends PauseRequest {
   hiddenAtMilliseconds: number | null;
   /** The unacknowledged action files, the pending request first. */
   actionIds: string[];
-  storedOutcome: PauseEvent['outcome'] | null;
+  /** The outcome that was last passed to the store. */
+  recordedOutcome: PauseEvent['outcome'] | null;
 }
 
 /** The state of each request that this runtime has seen. */
@@ -28,6 +29,8 @@ export interface RequestTracker {
   /** Tracks `actions`. Returns the newest pending request that is recent and not seen before. */
   receiveActions: (actions: readonly QueuedAction[]) => PauseRequest | undefined;
   getRequests: () => TrackedRequest[];
+  /** Finishes every request without an event. A later answer on its sheet is still recorded. */
+  discardRequests: () => void;
   /** Milliseconds until a pending request is dismissed: 0 if due, Infinity while visible. */
   getDismissalDelay: (request: PauseRequest) => number;
   /** Null while the request is pending. */
@@ -60,7 +63,7 @@ export function createRequestTracker(clock: Clock): RequestTracker {
       hope: '',
       hiddenAtMilliseconds: Date.parse(pressedAt),
       actionIds: [],
-      storedOutcome: null,
+      recordedOutcome: null,
     };
     requests.set(eventId, request);
     return request;
@@ -94,6 +97,15 @@ export function createRequestTracker(clock: Clock): RequestTracker {
     updateRequest,
     getDismissalDelay,
     getRequests: () => [...requests.values()],
+    discardRequests: () => {
+      for (const request of requests.values()) {
+        updateRequest(request, {
+          hope: '',
+          hiddenAtMilliseconds: -Infinity,
+          recordedOutcome: request.outcome ?? 'dismissed',
+        });
+      }
+    },
     receiveActions: (actions) => {
       const unseenActions = actions.filter((action) => !requests.has(action.eventId));
       actions.forEach(trackAction);

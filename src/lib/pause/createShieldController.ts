@@ -45,7 +45,8 @@ export function createShieldController(
     return status === 'approved';
   }
 
-  async function applyConfiguration(): Promise<void> {
+  /** Resolves to false if a store is unreadable. The extensions then keep their configuration. */
+  async function applyConfiguration(): Promise<boolean> {
     const settings = stores.settings.getValue().data;
     const selection = stores.appSelection.getValue().data;
     const isPausingOff = settings?.pausingEnabled === false;
@@ -53,10 +54,9 @@ export function createShieldController(
     if (isPausingOff || selection === null || !hasAccess.getValue()) {
       screenTime.removeAllShields();
       if (isPausingOff) await guardCall(screenTime.cancelUnlocks);
-      return;
+      return true;
     }
-    // With an unreadable store, the extensions keep the configuration that they have.
-    if (!settings || !selection) return;
+    if (!settings || !selection) return false;
     const insteadItems = stores.insteadItems.getValue().data ?? [];
     await guardCall(() =>
       screenTime.applyConfiguration({
@@ -65,6 +65,7 @@ export function createShieldController(
         insteadItemTexts: insteadItems.map((item) => item.text),
       }),
     );
+    return true;
   }
 
   async function sweepUnlocks(): Promise<void> {
@@ -77,9 +78,9 @@ export function createShieldController(
 
   async function reconcileShields(): Promise<void> {
     await refreshAccess();
-    await applyConfiguration();
+    const isApplied = await applyConfiguration();
     await sweepUnlocks();
-    hasFault.setValue(false);
+    if (isApplied) hasFault.setValue(false);
   }
 
   return {

@@ -24,7 +24,8 @@ export function getPauseStatus({
   hasFault,
   activeUnlocks,
 }: PauseStatusInputs): PauseStatus {
-  if (settings === undefined || selection === undefined) return { kind: 'unreadable' };
+  if (settings === undefined || selection === undefined)
+    return { kind: hasFault ? 'fault' : 'unreadable' };
   if (hasAccess === false) return { kind: 'accessNeeded' };
   if (selection === null) return { kind: 'noSelection' };
   if (!settings.pausingEnabled) return { kind: 'off' };

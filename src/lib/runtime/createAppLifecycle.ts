@@ -2,11 +2,13 @@ import pLimit from 'p-limit';
 
 import { createObservable, type Observable } from '@/lib/createObservable';
 import { callWithTimeout } from '@/lib/pause/callWithTimeout';
+import type { Stores } from '@/lib/storage/createStores';
 import { guardUnreadableKeys } from '@/lib/storage/guardUnreadableKeys';
 import { STORAGE_KEYS } from '@/lib/storage/storeDefinitions';
 import type { Services } from '@/services/Services';
 
 import { createAppRuntime, type AppRuntime } from './createAppRuntime';
+import { transferUnsavedData } from './transferUnsavedData';
 
 export type LifecycleState =
   | { phase: 'starting' | 'deleting' | 'deletionFailed' }
@@ -29,8 +31,9 @@ export function createAppLifecycle(services: Services): AppLifecycle {
   const enqueueTransition = pLimit(1);
   let runtime: AppRuntime | null = null;
 
-  async function startRuntime(): Promise<void> {
+  async function startRuntime(previousStores?: Stores): Promise<void> {
     runtime = await createAppRuntime({ ...services, storage });
+    if (previousStores) transferUnsavedData(previousStores, runtime.stores);
     state.setValue({ phase: 'running', runtime, runtimeId: services.createId() });
   }
 
@@ -41,8 +44,9 @@ export function createAppLifecycle(services: Services): AppLifecycle {
 
   async function restartRuntime(): Promise<void> {
     state.setValue({ phase: 'starting' });
+    const previousStores = runtime?.stores;
     await stopRuntime();
-    await startRuntime();
+    await startRuntime(previousStores);
   }
 
   function suspendPausing(): void {

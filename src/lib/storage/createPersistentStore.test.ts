@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { createFakeStorage } from '@dev/fakes/createFakeStorage';
+import { deferNextCall } from '@test/deferNextCall';
 import { flushPromises } from '@test/flushPromises';
 
 import { createPersistentStore } from './createPersistentStore';
@@ -68,12 +69,7 @@ test('an update before the first read applies to the stored data', async () => {
 
 test('a slow write cannot overwrite a later one', async () => {
   const storage = createFakeStorage();
-  const { setItem } = storage;
-  let finishFirstWrite;
-  jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
-    await new Promise((resolve) => (finishFirstWrite = resolve));
-    await setItem(key, value);
-  });
+  const finishFirstWrite = deferNextCall(storage, 'setItem');
   const store = createStore(storage);
   const firstWrite = appendText(store, 'a');
   await flushPromises();

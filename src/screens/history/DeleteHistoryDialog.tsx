@@ -6,13 +6,14 @@ import { useSnackbar } from '@/contexts/SnackbarContext';
 import { deleteAllHistory } from '@/lib/history/historyDeletion';
 
 export function DeleteHistoryDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const { stores } = useRuntime();
+  const { pause, stores } = useRuntime();
   const { hideSnackbar } = useSnackbar();
 
   function confirmDeletion(): void {
     onClose();
     // A visible Undo could restore a record.
     hideSnackbar();
+    pause.discardRequests();
     deleteAllHistory(stores);
   }
 

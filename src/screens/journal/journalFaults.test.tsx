@@ -3,21 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton, runAction } from '@test/actions';
 import { createTestDevice } from '@test/createTestDevice';
 import { getEditor, openEntry, typeEntryBody, writeNewEntry } from '@test/journalActions';
+import { deferNextCall } from '@test/deferNextCall';
 import { launchApp, renderApp, type TestApp } from '@test/renderApp';
 import { deleteAllData } from '@test/youActions';
 
 const JOURNAL_KEY = 'ajar.journalEntries';
-
-/** The next write stays pending until the returned function is called. */
-function deferNextWrite({ storage }: TestApp) {
-  let finishWrite!: () => void;
-  const writeFinished = new Promise<void>((resolve) => (finishWrite = resolve));
-  jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
-    await writeFinished;
-    storage.values.set(key, value);
-  });
-  return () => runAction(finishWrite);
-}
 
 describe('0.5 s after a keystroke', () => {
   let app: TestApp;
@@ -60,11 +50,11 @@ describe('0.5 s after a keystroke', () => {
   });
 
   test('deleting all data during the pending save leaves no key', async () => {
-    const finishWrite = deferNextWrite(app);
+    const finishWrite = deferNextCall(app.storage, 'setItem');
     await pressButton('Back');
 
     await deleteAllData();
-    await finishWrite();
+    await runAction(finishWrite);
     await app.advanceSeconds(10);
 
     expect([...app.storage.values.keys()]).toEqual([]);
@@ -104,12 +94,12 @@ describe('after a failed write and leaving the editor', () => {
 test('a slow autosave cannot overwrite a later one', async () => {
   const app = await renderApp();
   await writeNewEntry('First');
-  const finishFirstWrite = deferNextWrite(app);
+  const finishFirstWrite = deferNextCall(app.storage, 'setItem');
   await app.advanceSeconds(2);
   await typeEntryBody('Second');
   await app.advanceSeconds(2);
 
-  await finishFirstWrite();
+  await runAction(finishFirstWrite);
 
   expect(app.readStore('journalEntries')).toMatchObject([{ body: 'Second' }]);
 });

@@ -8,6 +8,11 @@
   outline: none;
 }
 
+/* Focusing a field while the sheet slides in would otherwise scroll the sheet's container. */
+[data-testid='sheet'] > div {
+  overflow: clip !important;
+}
+
 [data-testid='drag-handle'] {
   touch-action: none;
 }

@@ -62,6 +62,18 @@ export const ONBOARDING_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'picker-unsaved',
+    scenario: 'onboarded',
+    runSteps: async (page) => {
+      await pressButton(page, 'Edit apps');
+      await pressButton(page, 'Change apps');
+      await page.getByRole('checkbox', { name: 'Glimmr' }).click();
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Back');
+      await getHeading(page, 'Leave without saving?').waitFor();
+    },
+  },
+  {
     name: 'picker-over-limit',
     scenario: 'fresh-install',
     runSteps: async (page) => {

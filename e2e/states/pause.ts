@@ -1,6 +1,7 @@
 import type { ScenarioName } from '../../dev/scenarios';
 import { getButton, getHeading, pressButton, selectRadio } from '../support/actions';
 import { getSheetQuestion, getShield } from '../support/pauseSteps';
+import { waitForStableLayout } from '../support/waitForStableLayout';
 import type { ScreenState } from './ScreenState';
 
 /** States that need no steps. `text` identifies each. */
@@ -45,6 +46,16 @@ export const PAUSE_STATES: ScreenState[] = [
       await phone.updatePhone({ areWritesFailing: true });
       await page.getByRole('switch', { name: 'Pausing' }).click();
       await page.getByText("Couldn't save. Try again.").waitFor();
+    },
+  },
+  {
+    name: 'home-request-pending',
+    scenario: 'pending-pause',
+    runSteps: async (page) => {
+      await getSheetQuestion(page).waitFor();
+      await waitForStableLayout(page);
+      await page.getByTestId('sheet').click({ position: { x: 40, y: 8 } });
+      await page.getByRole('button', { name: 'Choose a time' }).waitFor();
     },
   },
   {

@@ -10,9 +10,10 @@ const EXPORT_PORT = 8090;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromiumPath() {
-  const chromiumPath =
+  const searchPath: string = process.env.PATH ?? '';
+  const chromiumPath: string | undefined =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
+    searchPath
       .split(path.delimiter)
       .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));

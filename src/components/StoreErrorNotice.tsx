@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
+import { useObservable } from '@/hooks/useObservable';
+import type { StoreState } from '@/lib/storage/createPersistentStore';
 import type { StoreName } from '@/lib/storage/storeDefinitions';
 
 import { ConfirmDialog } from './ui/ConfirmDialog';
@@ -14,7 +16,7 @@ const STORE_TEXTS: Record<StoreName, { subject: string; resetEffect: string }> =
       'Pausing and the reminder will be off, and the journal lock on, until you change them.',
   },
   appSelection: { subject: 'your chosen apps', resetEffect: "You'll choose your apps again." },
-  unlocks: { subject: 'your open times', resetEffect: 'Any app that is open now stays open.' },
+  unlocks: { subject: 'your app timers', resetEffect: 'Any app that is open now stays open.' },
   pauseEvents: {
     subject: 'your pause history',
     resetEffect: 'Your earlier pauses will be removed.',
@@ -27,9 +29,10 @@ const STORE_TEXTS: Record<StoreName, { subject: string; resetEffect: string }> =
   insteadItems: { subject: 'your Instead List', resetEffect: 'Every item will be removed.' },
 };
 
-/** The error state of an unreadable store, with a retry and a confirmed reset. */
+/** A retry and a confirmed reset if the store is unreadable. It does not load the store. */
 export function StoreErrorNotice({ storeName }: { storeName: StoreName }): ReactNode {
   const store = useRuntime().stores[storeName];
+  const { status } = useObservable<StoreState<unknown>>(store);
   const { showSnackbar } = useSnackbar();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const { subject, resetEffect } = STORE_TEXTS[storeName];
@@ -45,6 +48,7 @@ export function StoreErrorNotice({ storeName }: { storeName: StoreName }): React
     void store.reset();
   }
 
+  if (status !== 'error') return null;
   return (
     <>
       <Notice

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { DenialReason } from '@/services/ScreenTime';
@@ -33,6 +33,12 @@ export function useScreenTimeRequest(onApproved: () => void): ScreenTimeRequest 
     setDenialMessage(result.status === 'denied' ? DENIAL_MESSAGES[result.reason] : null);
     if (result.status === 'approved') onApproved();
   });
+
+  // Access granted in Settings after a denial. The request then resolves without a prompt.
+  const handleAccessChange = useEffectEvent((hasAccess: boolean | null) => {
+    if (hasAccess && denialMessage !== null) requestAccess();
+  });
+  useEffect(() => pause.hasAccess.subscribe((hasAccess) => handleAccessChange(hasAccess)), [pause]);
 
   return { requestAccess, denialMessage };
 }

@@ -26,6 +26,7 @@ describe('showing the sheet', () => {
 
     await openPauseSheet(app);
     await pressButton('Put it down');
+    await app.advanceSeconds(1);
     await pressButton('Done');
 
     expect(screen.getByText('2 apps chosen')).toBeOnTheScreen();
@@ -70,6 +71,27 @@ describe('showing the sheet', () => {
     await app.setAppStatus('active');
 
     expect(queryQuestion()).not.toBeOnTheScreen();
+  });
+
+  test('Pause home reopens a request that is still pending', async () => {
+    const app = await renderApp();
+    await openPauseSheet(app);
+    await dismissSheet();
+
+    await pressButton('Choose a time');
+    await pressButton('Open for 5 min');
+
+    expect(app.screenTime.state.getValue().shieldedTokenRefs).toEqual([OTHER_TOKEN_REF]);
+  });
+
+  test('Pause home stops offering a request once it is dismissed', async () => {
+    const app = await renderApp();
+    await openPauseSheet(app);
+    await dismissSheet();
+
+    await app.advanceSeconds(60);
+
+    expect(screen.queryByText('Choose a time')).not.toBeOnTheScreen();
   });
 
   test('history is not read before the choice', async () => {
@@ -161,6 +183,19 @@ describe('the notification', () => {
     await pressButton('Open for 5 min');
 
     expect(app.readStore('pauseEvents')).toMatchObject([{ outcome: 'opened' }]);
+  });
+
+  test('a tap that arrives before activation keeps a sheet that had timed out', async () => {
+    const app = await postRequestNotification();
+    await app.setAppStatus('active');
+    await app.setAppStatus('background');
+    await app.advanceSeconds(90);
+    const [{ identifier }] = app.notifications.state.getValue().delivered;
+
+    await runAction(() => app.notifications.tapNotification(identifier));
+    await app.setAppStatus('active');
+
+    expect(queryQuestion()).toBeOnTheScreen();
   });
 
   test('a choice on the sheet removes it', async () => {

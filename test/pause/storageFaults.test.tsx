@@ -28,6 +28,26 @@ test.each(STORAGE_KEYS)('the pause works without overwriting a corrupt %s', asyn
   expect(app.storage.values.get(key)).toBe(CORRUPT_VALUE);
 });
 
+test('with unreadable settings, shields removed by a fault stay reported as off', async () => {
+  const app = await relaunchWithCorruptStore('ajar.settings');
+  jest.spyOn(app.screenTime, 'getActiveUnlocks').mockRejectedValueOnce(new Error('Native failure'));
+  await app.relaunchApp();
+
+  await app.setAppStatus('background');
+  await app.setAppStatus('active');
+
+  expect(screen.getByText('Pauses are off for now')).toBeOnTheScreen();
+});
+
+test('Pause home reports an unreadable history after a pause', async () => {
+  await openPauseSheet(await relaunchWithCorruptStore('ajar.pauseEvents'));
+
+  await pressButton('Open for 5 min');
+  await pressButton('Done');
+
+  expect(screen.getByText("Couldn't open your pause history")).toBeOnTheScreen();
+});
+
 test('a retry that fails again says so', async () => {
   await relaunchWithCorruptStore('ajar.settings');
 

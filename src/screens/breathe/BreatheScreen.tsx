@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { PracticeEnding } from '@/components/practice/PracticeEnding';
 import { LONGER_EXHALE_PATTERN } from '@/data/breathPatterns';
+import { useBackgroundTimeout } from '@/hooks/useBackgroundTimeout';
 import type { BreathSession } from '@/lib/practice/breathState';
 
 import { BreatheExercise } from './BreatheExercise';
@@ -13,6 +14,7 @@ const DEFAULT_SESSION: BreathSession = { pattern: LONGER_EXHALE_PATTERN, duratio
 export function BreatheScreen(): ReactNode {
   const [step, setStep] = useState<'setup' | 'exercise' | 'ending'>('setup');
   const [session, setSession] = useState(DEFAULT_SESSION);
+  useBackgroundTimeout(() => setStep('setup'));
 
   switch (step) {
     case 'setup':

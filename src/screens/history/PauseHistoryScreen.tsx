@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { HillsIllustration } from '@/components/illustrations/HillsIllustration';
+import { StoreErrorNotice } from '@/components/StoreErrorNotice';
 import { StoreFallback } from '@/components/StoreFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -48,8 +49,8 @@ export function PauseHistoryScreen(): ReactNode {
         sessions={sessions.data ?? []}
         header={
           <View style={styles.errors}>
-            <StoreFallback storeName="pauseEvents" />
-            <StoreFallback storeName="urgeSessions" />
+            <StoreErrorNotice storeName="pauseEvents" />
+            <StoreErrorNotice storeName="urgeSessions" />
           </View>
         }
       />

@@ -19,6 +19,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { countTokens, exceedsTokenLimit } from '@/lib/pause/selection';
 import type { PickerResult } from '@/services/ScreenTime';
 
+import { DiscardChangesGuard } from './DiscardChangesGuard';
 import { SelectionCard } from './SelectionCard';
 import { useFinishSetup } from './useFinishSetup';
 
@@ -50,7 +51,8 @@ export function AppPickerForm({
 
   function saveChanges(): void {
     pause.saveSelection(selection);
-    updateSettings({ defaultOpenMinutes });
+    // From here the shields are on, so a relaunch must reach the Pausing switch.
+    updateSettings({ defaultOpenMinutes, onboarded: true });
     const isFirstSelection = selection !== null && !hadSelection;
     const needsNotifications = selection !== null && !screenTime.canOpenAppFromShield;
     if (needsNotifications && permission === 'undetermined')
@@ -95,7 +97,13 @@ export function AppPickerForm({
           onChange={setDefaultOpenMinutes}
           formatOption={(minutes) => `${minutes} min`}
         />
+        <AppText variant="secondary" color="mutedText">
+          You can pick another time at each pause.
+        </AppText>
       </Section>
+      <DiscardChangesGuard
+        hasChanges={selection?.selectionBlob !== savedSelection?.selectionBlob}
+      />
     </Screen>
   );
 }

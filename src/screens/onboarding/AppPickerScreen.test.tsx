@@ -33,12 +33,22 @@ test('cancelling the system picker keeps the selection', async () => {
   expect(screen.getByText('2 apps chosen')).toBeOnTheScreen();
 });
 
-test('leaving without Save keeps the saved selection', async () => {
+test('confirming to leave without Save keeps the saved selection', async () => {
   await pickApps(await openAppPicker(), ['app:other']);
 
   await pressButton('Back');
+  await pressButton('Leave');
 
   expect(screen.getByText('Pauses on for 2 apps')).toBeOnTheScreen();
+});
+
+test('declining to leave keeps the unsaved selection', async () => {
+  await pickApps(await openAppPicker(), ['app:other']);
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByText('1 app chosen')).toBeOnTheScreen();
 });
 
 test('saving an empty selection removes the shields', async () => {

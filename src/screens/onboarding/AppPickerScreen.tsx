@@ -16,8 +16,7 @@ export function AppPickerScreen(): ReactNode {
   }
   return (
     <Screen header={<ScreenHeader title="Choose apps" />}>
-      <StoreFallback storeName="settings" />
-      <StoreFallback storeName="appSelection" />
+      <StoreFallback storeName={settings.status === 'ready' ? 'appSelection' : 'settings'} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { IllustrationCard } from '@/components/ui/IllustrationCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useServices } from '@/contexts/ServicesContext';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useScreenTimeRequest } from '@/hooks/useScreenTimeRequest';
 
 import { useFinishSetup } from './useFinishSetup';
@@ -37,6 +38,7 @@ export function ScreenTimeAccessScreen(): ReactNode {
     navigation.dispatch(StackActions.replace('AppPicker')),
   );
   const isDenied = denialMessage !== null;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen
@@ -68,9 +70,11 @@ export function ScreenTimeAccessScreen(): ReactNode {
           <AppText color="mutedText">
             This is how your iPhone lets Ajar show a pause before another app opens.
           </AppText>
-          <IllustrationCard accent="cyan" minHeight={96} maxHeight={240}>
-            <DoorIllustration />
-          </IllustrationCard>
+          {!isShortScreen && (
+            <IllustrationCard accent="cyan" minHeight={96} maxHeight={240}>
+              <DoorIllustration />
+            </IllustrationCard>
+          )}
           <FeatureList accent="blue" items={FEATURES} />
         </>
       )}

@@ -25,5 +25,5 @@ export function SelectionCard({ selection }: { selection: PickerResult | null })
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, maxHeight: 320, gap: SPACING.sm },
-  illustration: { flexGrow: 1, minHeight: 72 },
+  illustration: { flexGrow: 1, minHeight: 52 },
 });

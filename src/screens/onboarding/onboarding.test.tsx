@@ -93,6 +93,19 @@ describe('Screen Time permission', () => {
     expect(screen.getByText('Nothing chosen yet')).toBeOnTheScreen();
   });
 
+  test('access granted in Settings leads to the app picker', async () => {
+    const app = await denyAccess('refused');
+
+    await app.setAppStatus('background');
+    app.screenTime.updateState({
+      authorizationStatus: 'approved',
+      authorizationResponse: { status: 'approved' },
+    });
+    await app.setAppStatus('active');
+
+    expect(screen.getByText('Nothing chosen yet')).toBeOnTheScreen();
+  });
+
   test('a refusal offers Settings', async () => {
     const { linking } = await renderApp({
       isFreshInstall: true,
@@ -151,6 +164,14 @@ describe('when the shield cannot open the app', () => {
     await pressButton('Allow notifications');
 
     expect(await notifications.getPermission()).toBe('granted');
+    expect(screen.getByText('Pauses on for 2 apps')).toBeOnTheScreen();
+  });
+
+  test('a relaunch at the notification step leads to Pause home', async () => {
+    const app = await reachNotificationStep();
+
+    await app.relaunchApp();
+
     expect(screen.getByText('Pauses on for 2 apps')).toBeOnTheScreen();
   });
 

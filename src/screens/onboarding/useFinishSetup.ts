@@ -5,11 +5,11 @@ import { useSettings } from '@/hooks/useSettings';
 /** Returns a function that leaves the setup screens for Pause home. */
 export function useFinishSetup(): (options: { isFirstSelection: boolean }) => void {
   const navigation = useNavigation();
-  const { settings, updateSettings } = useSettings();
+  const { updateSettings } = useSettings();
 
   return ({ isFirstSelection }) => {
     const params = { screen: 'Pause', params: { isIntroVisible: isFirstSelection } } as const;
-    if (settings.onboarded) {
+    if (navigation.getState()?.routes[0]?.name === 'Tabs') {
       navigation.dispatch(StackActions.popTo('Tabs', params));
       return;
     }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { StoreErrorNotice } from '@/components/StoreErrorNotice';
 import { StoreFallback } from '@/components/StoreFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -31,7 +32,7 @@ export function PatternsScreen(): ReactNode {
       {patterns && (
         <>
           <PatternSummary patterns={patterns} />
-          <StoreFallback storeName="urgeSessions" />
+          <StoreErrorNotice storeName="urgeSessions" />
         </>
       )}
     </Screen>

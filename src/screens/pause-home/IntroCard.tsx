@@ -26,8 +26,8 @@ export function IntroCard({ onDismiss }: { onDismiss: () => void }): ReactNode {
           icon: 'pause',
           title: 'A pause comes first',
           subtitle: screenTime.canOpenAppFromShield
-            ? 'Open one of your apps, then tap “Open for…”.'
-            : "Open one of your apps, tap “Open for…”, then Ajar's notification.",
+            ? 'Open one of your apps, then tap “Open\u00A0for…”.'
+            : "Open one of your apps, tap “Open\u00A0for…”, then Ajar's notification.",
         },
         {
           icon: 'weather-windy',

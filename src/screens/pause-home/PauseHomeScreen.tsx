@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { StoreFallback } from '@/components/StoreFallback';
+import { StoreErrorNotice } from '@/components/StoreErrorNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -34,22 +34,17 @@ export function PauseHomeScreen({ route }: PauseHomeScreenProps): ReactNode {
   return (
     <Screen header={<TabHeader title="Pause" />}>
       <StatusCard status={status} />
-      <StoreFallback storeName="settings" />
-      <StoreFallback storeName="appSelection" />
-      <StoreFallback storeName="unlocks" />
+      <StoreErrorNotice storeName="settings" />
+      <StoreErrorNotice storeName="appSelection" />
+      <StoreErrorNotice storeName="unlocks" />
+      <StoreErrorNotice storeName="pauseEvents" />
       {isPausing && route.params?.isIntroVisible && (
         <IntroCard onDismiss={() => navigation.setParams({ isIntroVisible: false })} />
       )}
       {isPausing && <PauseNotices />}
       <PracticeButtons />
       <Button variant="outline" icon="apps" label="Edit apps" onPress={openAppPicker} />
-      {status.kind === 'unlocked' && (
-        <Button
-          variant="text"
-          label="Bring the pause back now"
-          onPress={() => void pause.cancelUnlocks()}
-        />
-      )}
+
       {mayHaveShields(status) && (
         <Button variant="text" label="Open my apps for a while" onPress={showSheetForSelection} />
       )}

@@ -7,15 +7,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/tokens';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { useObservable } from '@/hooks/useObservable';
 import { useOpenAppPicker } from '@/hooks/useOpenAppPicker';
 import { useSettings } from '@/hooks/useSettings';
-import type { PauseStatus } from '@/lib/pause/getPauseStatus';
+import { mayHaveShields, type PauseStatus } from '@/lib/pause/getPauseStatus';
 
 import { AccessControls } from './AccessControls';
 
 export function StatusControls({ status }: { status: PauseStatus }): ReactNode {
   const { pause } = useRuntime();
   const { settings, updateSettings } = useSettings();
+  const pendingRequest = useObservable(pause.pendingRequest);
   const openAppPicker = useOpenAppPicker();
 
   if (status.kind === 'accessNeeded') return <AccessControls />;
@@ -25,6 +27,24 @@ export function StatusControls({ status }: { status: PauseStatus }): ReactNode {
     <View style={styles.controls}>
       {status.kind === 'fault' && (
         <Button label="Try again" onPress={pause.syncPauseState} style={styles.button} />
+      )}
+      {status.kind === 'unlocked' && (
+        <Button
+          variant="outline"
+          size="small"
+          label="Bring the pause back now"
+          onPress={() => void pause.cancelUnlocks()}
+          style={styles.button}
+        />
+      )}
+      {pendingRequest && mayHaveShields(status) && (
+        <Button
+          variant="outline"
+          size="small"
+          label="Choose a time"
+          onPress={() => pause.sheet.showRequest(pendingRequest)}
+          style={styles.button}
+        />
       )}
       <View style={styles.switchRow}>
         <AppText aria-hidden variant="rowTitle">

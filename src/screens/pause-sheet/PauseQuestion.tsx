@@ -10,6 +10,7 @@ import { MAX_HOPE_LENGTH } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSettings } from '@/hooks/useSettings';
 
 import { DurationPicker } from './DurationPicker';
@@ -18,6 +19,7 @@ export function PauseQuestion(): ReactNode {
   const { sheet } = useRuntime().pause;
   const { settings } = useSettings();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const [hope, setHope] = useState('');
   const [minutes, setMinutes] = useState(settings.defaultOpenMinutes);
 
@@ -32,7 +34,7 @@ export function PauseQuestion(): ReactNode {
       <View aria-hidden testID="pause-breath" style={styles.breath(isKeyboardVisible)}>
         <SingleBreath />
       </View>
-      <Heading autoFocus isCentered style={styles.question}>
+      <Heading autoFocus isCentered style={!isLargeText && styles.question}>
         What are you hoping to find?
       </Heading>
       <TextField

@@ -60,6 +60,16 @@ describe('choosing', () => {
     expect(app.readStore('pauseEvents')).toHaveLength(1);
   });
 
+  test('the second tap of a double tap does not close the put-down result', async () => {
+    const app = await renderSheet();
+
+    await pressButton('Put it down');
+    await app.advanceSeconds(0.25);
+    await pressButton('Done');
+
+    expect(screen.getByText('It will be there later.')).toBeOnTheScreen();
+  });
+
   test('the first of two simultaneous choices counts', async () => {
     const app = await renderSheet();
 

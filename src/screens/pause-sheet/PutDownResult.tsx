@@ -7,14 +7,24 @@ import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { IllustrationCard } from '@/components/ui/IllustrationCard';
 import { InfoRow } from '@/components/ui/InfoRow';
+import { useServices } from '@/contexts/ServicesContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useStore } from '@/hooks/useStore';
 
+/** Done appears where "Put it down" was, so the second tap of a double tap would reach it. */
+const DOUBLE_TAP_MILLISECONDS = 400;
+
 export function PutDownResult({ onDone }: { onDone: () => void }): ReactNode {
+  const { clock } = useServices();
+  const [shownAtMilliseconds] = useState(clock.getMonotonicMilliseconds);
   const items = useStore('insteadItems').data;
   const isKeyboardVisible = useIsKeyboardVisible();
   const [randomFraction] = useState(Math.random);
   const item = items?.[Math.floor(randomFraction * items.length)];
+
+  function handleDone(): void {
+    if (clock.getMonotonicMilliseconds() - shownAtMilliseconds >= DOUBLE_TAP_MILLISECONDS) onDone();
+  }
 
   return (
     <>
@@ -40,7 +50,7 @@ export function PutDownResult({ onDone }: { onDone: () => void }): ReactNode {
           <InsteadItemField isInSheet />
         </>
       )}
-      <Button label="Done" onPress={onDone} />
+      <Button label="Done" onPress={handleDone} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NightIllustration } from '@/components/illustrations/NightIllustration';
-import { StoreFallback } from '@/components/StoreFallback';
+import { StoreErrorNotice } from '@/components/StoreErrorNotice';
 import { IllustrationCard } from '@/components/ui/IllustrationCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -18,7 +18,7 @@ export function ReminderScreen(): ReactNode {
       <IllustrationCard accent="violet" minHeight={176}>
         <NightIllustration />
       </IllustrationCard>
-      <StoreFallback storeName="settings" />
+      <StoreErrorNotice storeName="settings" />
       {status === 'ready' && <ReminderForm TimePicker={TimePicker} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PracticeEnding } from '@/components/practice/PracticeEnding';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useBackgroundTimeout } from '@/hooks/useBackgroundTimeout';
 import { describeUrgeChange } from '@/lib/practice/urgeWave';
 import type { UrgeSession } from '@/lib/storage/schemas';
 
@@ -20,6 +21,7 @@ export function UrgeWaveScreen(): ReactNode {
   const { clock, createId } = useServices();
   const { urgeSessions } = useRuntime().stores;
   const [state, setState] = useState<UrgeWaveState>({ step: 'setup' });
+  useBackgroundTimeout(() => setState({ step: 'setup' }));
 
   function startSession(before: number, durationSec: number): void {
     const at = clock.getNow().toISOString();

@@ -38,9 +38,10 @@ test('takes a choice over an open dialog and leaves the dialog open', async ({ p
   await pressButton(page, 'Open for…');
 
   await pressButton(page, 'Put it down');
+  await phone.advanceSeconds(1);
   await pressButton(page, 'Done');
 
-  await expect(getHeading(page, 'Reset your open times?')).toBeVisible();
+  await expect(getHeading(page, 'Reset your app timers?')).toBeVisible();
 });
 
 test('keeps both choices reachable in the space above the keyboard', async ({ page, phone }) => {
@@ -54,8 +55,11 @@ test('keeps both choices reachable in the space above the keyboard', async ({ pa
   });
   await waitForStableLayout(page);
   await page.mouse.move(187, 200);
-  await page.mouse.wheel(0, SMALL_VIEWPORT.height);
 
-  await expect(getButton(page, 'Open for 5 min')).toBeInViewport({ ratio: 1 });
-  await expect(getButton(page, 'Put it down')).toBeInViewport({ ratio: 1 });
+  // Repeated, because the scrollable distance grows while the sheet is still shrinking.
+  await expect(async () => {
+    await page.mouse.wheel(0, SMALL_VIEWPORT.height);
+    await expect(getButton(page, 'Open for 5 min')).toBeInViewport({ ratio: 1, timeout: 1000 });
+    await expect(getButton(page, 'Put it down')).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
 });

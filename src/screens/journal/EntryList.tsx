@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -17,15 +17,9 @@ const LIST_CONTENT_STYLE = { ...SCROLL_CONTENT_STYLE, gap: 0 };
 
 export function EntryList({ entries }: { entries: JournalEntry[] }): ReactNode {
   const now = useCurrentTime();
-  const listRef = useRef<FlatList<JournalEntry>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingEntries = sortEntriesNewestFirst(searchEntries(entries, deferredQuery));
-
-  function changeQuery(nextQuery: string): void {
-    setQuery(nextQuery);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
 
   return (
     <>
@@ -39,11 +33,12 @@ export function EntryList({ entries }: { entries: JournalEntry[] }): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
           value={query}
-          onChangeText={changeQuery}
+          onChangeText={setQuery}
         />
       </View>
+      {/* A new list starts at the top and renders one screen of rows before its whole window. */}
       <FlatList
-        ref={listRef}
+        key={deferredQuery}
         data={matchingEntries}
         renderItem={({ item }) => <EntryRow entry={item} query={deferredQuery} now={now} />}
         ListEmptyComponent={NoSearchResults}

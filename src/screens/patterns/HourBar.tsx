@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { G, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
 export const CHART_HEIGHT = 128;
@@ -17,6 +17,12 @@ interface HourBarProps {
   isPeak: boolean;
 }
 
+/** A rectangle on the baseline, centred in the column of `hour`. */
+function buildBarPath(hour: number, width: number, height: number): string {
+  const left = hour * COLUMN_WIDTH + (COLUMN_WIDTH - width) / 2;
+  return `M${left} ${CHART_HEIGHT} v${-height} h${width} v${height} Z`;
+}
+
 export function HourBar({ hour, fraction, isPeak }: HourBarProps): ReactNode {
   const { accents, colors } = useUnistyles().theme;
   const isEmpty = fraction === 0;
@@ -24,14 +30,14 @@ export function HourBar({ hour, fraction, isPeak }: HourBarProps): ReactNode {
   const accent = isPeak ? accents.violet : accents.cyan;
 
   return (
-    <G transform={`translate(${hour * COLUMN_WIDTH} 0)`}>
-      {isPeak && <Rect width={COLUMN_WIDTH} height={CHART_HEIGHT} fill={accent.backgroundColor} />}
-      <Rect
-        transform={`translate(${(COLUMN_WIDTH - BAR_WIDTH) / 2} ${CHART_HEIGHT - height})`}
-        width={BAR_WIDTH}
-        height={height}
+    <>
+      {isPeak && (
+        <Path d={buildBarPath(hour, COLUMN_WIDTH, CHART_HEIGHT)} fill={accent.backgroundColor} />
+      )}
+      <Path
+        d={buildBarPath(hour, BAR_WIDTH, height)}
         fill={isEmpty ? colors.outline : accent.borderColor}
       />
-    </G>
+    </>
   );
 }

@@ -33,7 +33,3 @@ export function upsertPauseEvents(
     mergedEvents.every((event, index) => event === storedEvents[index]);
   return isUnchanged ? storedEvents : mergedEvents.concat([...unmatchedEvents.values()]);
 }
-
-export function upsertPauseEvent(events: PauseEvent[], event: PauseEvent): PauseEvent[] {
-  return upsertPauseEvents(events, [event]);
-}

@@ -22,7 +22,7 @@ const HOME_STATES: { name: string; scenario: ScenarioName; text: string }[] = [
   { name: 'screen-time-fault', scenario: 'screen-time-failing', text: 'Pauses are off for now' },
   { name: 'unreadable-settings', scenario: 'unreadable-settings', text: 'open your settings' },
   { name: 'unreadable-selection', scenario: 'unreadable-selection', text: 'open your chosen apps' },
-  { name: 'unreadable-unlocks', scenario: 'unreadable-unlocks', text: 'open your open times' },
+  { name: 'unreadable-unlocks', scenario: 'unreadable-unlocks', text: 'open your app timers' },
 ];
 
 export const PAUSE_STATES: ScreenState[] = [

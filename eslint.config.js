@@ -21,6 +21,8 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports point from higher layers to lower ones. See docs/architecture.md.',
 }));
 
+const NETWORK_MESSAGE = 'Ajar never uses the network.';
+const SUBPATH_MESSAGE = 'Import by subpath to keep the bundle small.';
 const MODAL_MESSAGE = 'A native modal covers the Pause sheet. Use a card or a Dialog.';
 
 module.exports = defineConfig([
@@ -69,22 +71,22 @@ module.exports = defineConfig([
           checkGlobalObject: true,
           globalObjects: ['global'],
           globals: [
-            ...NETWORK_GLOBALS.map((name) => ({ name, message: 'Ajar never uses the network.' })),
+            ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
             { name: '__DEV__', message: 'Development behaviour belongs in dev/.' },
           ],
         },
       ],
       'no-restricted-imports': [
         'error',
-        { name: 'expo/fetch', message: 'Ajar never uses the network.' },
+        { name: 'expo/fetch', message: NETWORK_MESSAGE },
         { name: 'react-native', importNames: ['Modal', 'Alert'], message: MODAL_MESSAGE },
         {
           name: 'react-native-screens',
           importNames: ['FullWindowOverlay'],
           message: MODAL_MESSAGE,
         },
-        { name: 'date-fns', message: 'Import by subpath to keep the bundle small.' },
-        { name: '@expo/vector-icons', message: 'Import by subpath to keep the bundle small.' },
+        { name: 'date-fns', message: SUBPATH_MESSAGE },
+        { name: '@expo/vector-icons', message: SUBPATH_MESSAGE },
       ],
       'no-restricted-syntax': [
         'error',
@@ -109,13 +111,16 @@ module.exports = defineConfig([
             ...layerZones,
             {
               target: './src',
-              from: ['./dev', './test'],
-              message: 'Only tests import dev/ and test/.',
+              from: ['./dev', './e2e', './scripts', './test'],
+              message: 'The app imports no development tooling.',
             },
             {
-              target: LAYERS.flat().filter((path) => path !== './src/services'),
-              from: './src/services/device',
-              message: 'Only the entry points import the device adapters.',
+              target: [
+                ...LAYERS.flat().filter((path) => path !== './src/services'),
+                './src/services/*.ts',
+              ],
+              from: ['./src/services/device', './modules'],
+              message: 'Use the Services object, not a device adapter or a native module.',
             },
           ],
         },

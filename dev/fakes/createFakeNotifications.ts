@@ -12,7 +12,7 @@ import type {
 
 import { createBufferedEmitter } from './createBufferedEmitter';
 
-export interface DeliveredNotification extends NotificationTap {
+interface DeliveredNotification extends NotificationTap {
   body: string;
 }
 

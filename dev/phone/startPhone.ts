@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createFakeStorage } from '../fakes/createFakeStorage';
 import { getScenario } from '../scenarios';
 import { installScenario } from '../scenarios/installScenario';
 import { createSimulatedPhone, type SimulatedPhone } from './createSimulatedPhone';
@@ -13,18 +12,17 @@ const SNAPSHOT_KEY = 'preview.phone';
 export async function startPhone(): Promise<SimulatedPhone> {
   const url = new URL(location.href);
   const scenarioName = url.searchParams.get('scenario');
-  const scenario = scenarioName === null ? null : getScenario(scenarioName);
-  const storage = scenario?.isStorageInMemory ? createFakeStorage() : AsyncStorage;
-  const snapshot = scenario ? await installScenario(scenario, storage) : readSnapshot();
-  const phone = createSimulatedPhone(snapshot, storage);
+  const snapshot =
+    scenarioName === null
+      ? readSnapshot()
+      : await installScenario(getScenario(scenarioName), AsyncStorage);
+  const phone = createSimulatedPhone(snapshot, AsyncStorage);
   followBrowserState(phone);
+  persistSnapshots(phone);
 
-  if (!scenario?.isStorageInMemory) {
-    persistSnapshots(phone);
-    // Without the parameter, a reload keeps the user's changes.
-    url.searchParams.delete('scenario');
-    history.replaceState(null, '', url);
-  }
+  // Without the parameter, a reload keeps the user's changes.
+  url.searchParams.delete('scenario');
+  history.replaceState(null, '', url);
   return phone;
 }
 

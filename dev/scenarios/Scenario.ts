@@ -14,9 +14,5 @@ export interface ScenarioState
 }
 
 export interface Scenario {
-  /** Local time today, as "HH:mm". Defaults to 21:00. */
-  startTime?: string;
-  /** For more data than localStorage holds. A reload then restarts the scenario. */
-  isStorageInMemory?: boolean;
   buildState: (now: Date) => ScenarioState;
 }

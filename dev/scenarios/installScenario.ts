@@ -12,12 +12,14 @@ import type { PhoneSnapshot } from '../phone/phoneState';
 import { buildAppSelection, getPastTime } from './builders';
 import type { Scenario } from './Scenario';
 
+const START_CLOCK_TIME = '21:00';
+
 /** Replaces the stores in `storage` and resolves to the state of the rest of the phone. */
 export async function installScenario(
-  { startTime = '21:00', buildState }: Scenario,
+  { buildState }: Scenario,
   storage: KeyValueStorage,
 ): Promise<PhoneSnapshot> {
-  const now = getPastTime(new Date(), 0, startTime);
+  const now = getPastTime(new Date(), 0, START_CLOCK_TIME);
   const { isFreshInstall, settings, rawValues, phone, screenTime, notifications, ...records } =
     buildState(now);
   const storedData: Partial<StoredData> = isFreshInstall

@@ -31,12 +31,8 @@ export function createPhoneHandle(page: Page) {
     freezeTime: bindControl('freezeTime'),
     updatePhone: bindControl('updatePhone'),
     updateScreenTime: bindControl('updateScreenTime'),
-    updateNotifications: bindControl('updateNotifications'),
     setAppStatus: bindControl('setAppStatus'),
     openApp: bindControl('openApp'),
-    openUrl: bindControl('openUrl'),
-    selectQuickAction: bindControl('selectQuickAction'),
-    relaunchApp: bindControl('relaunchApp'),
     crashRender: bindControl('crashRender'),
   };
 }

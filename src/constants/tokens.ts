@@ -123,6 +123,6 @@ export const SPACING = { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32, xxl: 48,
 export const BORDER_WIDTHS = { card: 4, row: 3, chip: 2 };
 export const RADII = { card: 8, control: 4 };
 export const SHADOW_OFFSETS = { card: 4, row: 2 };
-export const DURATIONS_MILLISECONDS = { fast: 150, normal: 250, slow: 350 };
+export const DURATIONS_MILLISECONDS = { fast: 150, slow: 350 };
 export const MIN_TARGET_SIZE = 44;
 export const OPACITIES = { pressed: 0.55, disabled: 0.4 };

@@ -50,7 +50,7 @@ export interface QueuedAction {
   isUnknownToken: boolean;
 }
 
-export type ShieldActionListener = (tokenRef: string, action: 'open' | 'put_down') => void;
+type ShieldActionListener = (tokenRef: string, action: 'open' | 'put_down') => void;
 
 export interface ScreenTime {
   /** True on iOS 26.5 and later. Otherwise the shield reaches the app through a notification. */

@@ -6,7 +6,7 @@ import type { RequestTracker, TrackedRequest } from './createRequestTracker';
 import type { ShieldController } from './createShieldController';
 import type { PauseRequest } from './pauseRequest';
 
-export type PauseSheetState = { request: PauseRequest } & (
+type PauseSheetState = { request: PauseRequest } & (
   | { step: 'question' | 'putDown' }
   /** `endsAt` is null if `removeShield` failed, which removes every shield. */
   | { step: 'opened'; endsAt: string | null }

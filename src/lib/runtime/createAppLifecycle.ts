@@ -10,7 +10,7 @@ import type { Services } from '@/services/Services';
 import { createAppRuntime, type AppRuntime } from './createAppRuntime';
 import { transferUnsavedData } from './transferUnsavedData';
 
-export type LifecycleState =
+type LifecycleState =
   | { phase: 'starting' | 'deleting' | 'deletionFailed' }
   | { phase: 'running'; runtime: AppRuntime; runtimeId: string };
 

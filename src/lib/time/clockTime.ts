@@ -4,7 +4,7 @@ export interface ClockTime {
   minute: number;
 }
 
-export function getClockTime(date: Date): ClockTime {
+function getClockTime(date: Date): ClockTime {
   return { hour: date.getHours(), minute: date.getMinutes() };
 }
 

@@ -1,5 +1,7 @@
 import type { Clock } from '@/services/Clock';
 
+import { findEarliestTimeout, type PendingTimeout } from './findEarliestTimeout';
+
 export interface FakeClock extends Clock {
   /** Moves time forward, running each due timeout at its own time. */
   advanceSeconds: (seconds: number) => Promise<void>;
@@ -10,33 +12,22 @@ export interface FakeClock extends Clock {
   getPendingTimeoutCount: () => number;
 }
 
-interface PendingTimeout {
-  callback: () => void;
-  dueMilliseconds: number;
-}
-
 /** `flushPromises` must resolve after every pending promise continuation has run. */
 export function createFakeClock(startTime: Date, flushPromises: () => Promise<void>): FakeClock {
   const pendingTimeouts = new Set<PendingTimeout>();
   let monotonicMilliseconds = 0;
   let wallClockOffset = startTime.getTime();
 
-  function findNextTimeout(limitMilliseconds: number): PendingTimeout | undefined {
-    return [...pendingTimeouts]
-      .filter((timeout) => timeout.dueMilliseconds <= limitMilliseconds)
-      .sort((first, second) => first.dueMilliseconds - second.dueMilliseconds)[0];
-  }
-
   async function advanceSeconds(seconds: number): Promise<void> {
     const targetMilliseconds = monotonicMilliseconds + seconds * 1000;
     await flushPromises();
-    let timeout = findNextTimeout(targetMilliseconds);
-    while (timeout) {
+    let timeout = findEarliestTimeout(pendingTimeouts);
+    while (timeout && timeout.dueMilliseconds <= targetMilliseconds) {
       pendingTimeouts.delete(timeout);
       monotonicMilliseconds = Math.max(monotonicMilliseconds, timeout.dueMilliseconds);
       timeout.callback();
       await flushPromises();
-      timeout = findNextTimeout(targetMilliseconds);
+      timeout = findEarliestTimeout(pendingTimeouts);
     }
     monotonicMilliseconds = targetMilliseconds;
   }

@@ -1,15 +1,12 @@
 import type { Clock } from '@/services/Clock';
 
+import { findEarliestTimeout, type PendingTimeout } from '../fakes/findEarliestTimeout';
+
 export interface OffsetClock extends Clock {
   /** Moves wall and monotonic time forward, running each due timeout at its own time. */
   advanceSeconds: (seconds: number) => Promise<void>;
   /** Detaches the clock from real time. Afterwards only `advanceSeconds` moves it. */
   freezeTime: () => void;
-}
-
-interface PendingTimeout {
-  callback: () => void;
-  dueMilliseconds: number;
 }
 
 /**
@@ -34,12 +31,6 @@ export function createOffsetClock(
     offsetMilliseconds += Math.max(0, milliseconds - getMonotonicMilliseconds());
   }
 
-  function findNextTimeout(): PendingTimeout | undefined {
-    return [...pendingTimeouts].sort(
-      (first, second) => first.dueMilliseconds - second.dueMilliseconds,
-    )[0];
-  }
-
   function runTimeout(timeout: PendingTimeout): void {
     pendingTimeouts.delete(timeout);
     moveForwardTo(timeout.dueMilliseconds);
@@ -49,7 +40,7 @@ export function createOffsetClock(
 
   function restartRealTimeout(): void {
     cancelRealTimeout?.();
-    const timeout = findNextTimeout();
+    const timeout = findEarliestTimeout(pendingTimeouts);
     if (!timeout || frozenRealMilliseconds !== null) return;
     cancelRealTimeout = realClock.scheduleTimeout(
       () => runTimeout(timeout),
@@ -71,11 +62,11 @@ export function createOffsetClock(
     },
     advanceSeconds: async (seconds) => {
       const targetMilliseconds = getMonotonicMilliseconds() + seconds * 1000;
-      let timeout = findNextTimeout();
+      let timeout = findEarliestTimeout(pendingTimeouts);
       while (timeout && timeout.dueMilliseconds <= targetMilliseconds) {
         runTimeout(timeout);
         await flushPromises();
-        timeout = findNextTimeout();
+        timeout = findEarliestTimeout(pendingTimeouts);
       }
       moveForwardTo(targetMilliseconds);
       restartRealTimeout();

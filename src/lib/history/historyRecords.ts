@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import type { PauseEvent, UrgeSession } from '@/lib/storage/schemas';
+import { compareNewestFirst } from '@/lib/time/compareNewestFirst';
 
 export type HistoryRecord = PauseEvent | UrgeSession;
 
@@ -28,7 +29,7 @@ export function selectNewestRecords(
   limit: number,
 ): HistoryRecord[] {
   return [...selectCandidates(events, limit), ...selectCandidates(sessions, limit)]
-    .sort((first, second) => Number(first.at < second.at) - Number(first.at > second.at))
+    .sort((first, second) => compareNewestFirst(first.at, second.at))
     .slice(0, limit);
 }
 

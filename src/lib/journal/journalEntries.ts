@@ -1,4 +1,5 @@
 import type { JournalEntry } from '@/lib/storage/schemas';
+import { compareNewestFirst } from '@/lib/time/compareNewestFirst';
 
 // The length limit keeps a row from laying out, and VoiceOver from reading, a whole paragraph.
 const FIRST_LINE_PATTERN = /\S.{0,159}/u;
@@ -9,10 +10,9 @@ export function getFirstLine(body: string): string {
 }
 
 export function sortEntriesNewestFirst(entries: readonly JournalEntry[]): JournalEntry[] {
-  return [...entries].sort((first, second) => {
-    if (first.createdAt === second.createdAt) return 0;
-    return first.createdAt > second.createdAt ? -1 : 1;
-  });
+  return [...entries].sort((first, second) =>
+    compareNewestFirst(first.createdAt, second.createdAt),
+  );
 }
 
 /** Replaces the entry with the same `id`, or appends `entry` if there is none. */

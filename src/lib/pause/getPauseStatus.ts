@@ -42,6 +42,10 @@ export function getPauseStatus({
   };
 }
 
+export function isPausingOn({ kind }: PauseStatus): boolean {
+  return kind === 'on' || kind === 'unlocked';
+}
+
 export function mayHaveShields(status: PauseStatus): boolean {
   if (status.kind === 'unlocked') return status.scope !== 'allTokens';
   return status.kind === 'on' || status.kind === 'unreadable';

@@ -8,7 +8,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useOpenAppPicker } from '@/hooks/useOpenAppPicker';
-import { mayHaveShields } from '@/lib/pause/getPauseStatus';
+import { isPausingOn, mayHaveShields } from '@/lib/pause/getPauseStatus';
 import { buildSelectionRequest } from '@/lib/pause/pauseRequest';
 
 import { IntroCard } from './IntroCard';
@@ -25,7 +25,7 @@ export function PauseHomeScreen({ route }: PauseHomeScreenProps): ReactNode {
   const { pause } = useRuntime();
   const status = usePauseStatus();
   const openAppPicker = useOpenAppPicker();
-  const isPausing = status.kind === 'on' || status.kind === 'unlocked';
+  const isPausing = isPausingOn(status);
 
   function showSheetForSelection(): void {
     pause.sheet.showRequest(buildSelectionRequest(createId(), clock.getNow()));

@@ -11,7 +11,7 @@ import { Heading } from '@/components/ui/Heading';
 import { BORDER_WIDTHS, SPACING } from '@/constants/tokens';
 import { useClockTimeFormatter } from '@/hooks/useClockTimeFormatter';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import type { PauseStatus } from '@/lib/pause/getPauseStatus';
+import { isPausingOn, type PauseStatus } from '@/lib/pause/getPauseStatus';
 
 import { describePauseStatus } from './describePauseStatus';
 import { StatusControls } from './StatusControls';
@@ -32,7 +32,7 @@ export function StatusCard({ status }: { status: PauseStatus }): ReactNode {
           {!isLargeText && (
             <View style={styles.door}>
               <Illustration viewBox="-4 -26 146 212" preserveAspectRatio="xMaxYMax meet">
-                <DoorShape isLit={status.kind === 'on' || status.kind === 'unlocked'} />
+                <DoorShape isLit={isPausingOn(status)} />
               </Illustration>
             </View>
           )}

@@ -3,9 +3,8 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Illustration } from '@/components/illustrations/Illustration';
+import { OutlinedLine } from '@/components/illustrations/OutlinedLine';
 import { PlantShape } from '@/components/illustrations/PlantShape';
-
-const MUG_HANDLE_PATH = 'M196 83H204A14 14 0 0 1 204 111H194';
 
 export function TeaIllustration(): ReactNode {
   const { illustration, colors, accents } = useUnistyles().theme;
@@ -18,8 +17,7 @@ export function TeaIllustration(): ReactNode {
       <Path d="M54 99H88" stroke={illustration.blue} />
       <Circle cx={70} cy={72} r={18} fill={illustration.yellow} />
       <Path d="M70 55Q72 38 90 39Q88 55 70 55Z" fill={illustration.cyan} />
-      <Path d={MUG_HANDLE_PATH} strokeWidth={14} />
-      <Path d={MUG_HANDLE_PATH} stroke={illustration.blue} strokeWidth={6} />
+      <OutlinedLine d="M196 83H204A14 14 0 0 1 204 111H194" color={illustration.blue} width={6} />
       <Path d="M138 68H198V112Q198 128 182 128H154Q138 128 138 112Z" fill={illustration.blue} />
       <Path d="M160 68V90" />
       <Rect x={151} y={90} width={18} height={20} rx={2} fill={illustration.yellow} />

@@ -3,6 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Illustration } from '@/components/illustrations/Illustration';
+import { OutlinedLine } from '@/components/illustrations/OutlinedLine';
 import { StarShape } from '@/components/illustrations/StarShape';
 
 export function LockedNotebookIllustration(): ReactNode {
@@ -21,8 +22,7 @@ export function LockedNotebookIllustration(): ReactNode {
         <Path d="M153 55H189M153 65H176" stroke={illustration.blue} />
         <Path d="M232 94H186A12 12 0 0 0 186 118H232Z" fill={illustration.cyan} />
       </G>
-      <Path d="M212 118V102A17 17 0 0 1 246 102V118" strokeWidth={14} />
-      <Path d="M212 118V102A17 17 0 0 1 246 102V118" stroke={illustration.white} strokeWidth={6} />
+      <OutlinedLine d="M212 118V102A17 17 0 0 1 246 102V118" color={illustration.white} width={6} />
       <Rect x={197} y={114} width={64} height={52} rx={8} fill={illustration.yellow} />
       <Circle cx={229} cy={135} r={5} fill={illustration.stroke} />
       <Path d="M229 138V150" strokeWidth={6} />

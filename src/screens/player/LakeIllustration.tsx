@@ -3,6 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { Illustration } from '@/components/illustrations/Illustration';
+import { OutlinedLine } from '@/components/illustrations/OutlinedLine';
 
 /** A moored boat and reeds on a lake, under a low sun. */
 export function LakeIllustration(): ReactNode {
@@ -38,8 +39,7 @@ export function LakeIllustration(): ReactNode {
         <Path d="M-34-68L-52-85L-64-71L-42-57Z" fill={illustration.yellow} />
       </G>
       <Path d="M286 280Q286 246 278 222M304 280V202M320 280Q320 256 327 238" />
-      <Path d="M278 222L272 204M304 200V180" strokeWidth={16} />
-      <Path d="M278 222L272 204M304 200V180" stroke={illustration.yellow} strokeWidth={8} />
+      <OutlinedLine d="M278 222L272 204M304 200V180" color={illustration.yellow} width={8} />
       <Path d="M216 290Q270 246 350 256T640 240V290Z" fill={illustration.indigo} />
     </Illustration>
   );

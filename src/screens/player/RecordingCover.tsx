@@ -13,12 +13,12 @@ import type { PlayerState } from '@/lib/player/createPlayerController';
 
 import { LakeIllustration } from './LakeIllustration';
 import { PlayerNote } from './PlayerNote';
-import { WindowIllustration } from './WindowIllustration';
+import { SunlitRoomIllustration } from './SunlitRoomIllustration';
 
 const ILLUSTRATIONS: Record<RecordingId, ComponentType> = {
   'deep-rest': LakeIllustration,
   'sleep-meditation': NightIllustration,
-  'easing-anxiety': WindowIllustration,
+  'easing-anxiety': SunlitRoomIllustration,
 };
 
 export function RecordingCover({ recording, phase }: PlayerState): ReactNode {

@@ -13,14 +13,19 @@ const PRACTICES = [
 ] as const;
 
 export function PracticeLinkList(): ReactNode {
-  return PRACTICES.map(({ id, name, accent }) => (
-    <Card key={id} accent={accent} style={styles.card}>
-      <AppText variant="rowTitle">{name}</AppText>
-      <AppText selectable variant="rowTitle" color={accent} style={styles.link}>
-        {buildPracticeUrl(id)}
-      </AppText>
-    </Card>
-  ));
+  // React Compiler skips a component whose only JSX is inside a callback.
+  return (
+    <>
+      {PRACTICES.map(({ id, name, accent }) => (
+        <Card key={id} accent={accent} style={styles.card}>
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText selectable variant="rowTitle" color={accent} style={styles.link}>
+            {buildPracticeUrl(id)}
+          </AppText>
+        </Card>
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

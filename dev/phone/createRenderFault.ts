@@ -4,7 +4,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 
 export interface RenderFault {
   /** Wraps a getter that components call during render, so that it throws in `crashRender`. */
-  guardGetter: <Value>(getValue: () => Value) => () => Value;
+  wrapGetter: <Value>(getValue: () => Value) => () => Value;
   crashRender: () => void;
 }
 
@@ -12,7 +12,7 @@ export function createRenderFault({ accessibility, appState }: FakeServices): Re
   let isFailing = false;
 
   return {
-    guardGetter: (getValue) => () => {
+    wrapGetter: (getValue) => () => {
       if (isFailing) throw new Error('Simulated render error');
       return getValue();
     },

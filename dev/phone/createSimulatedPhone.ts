@@ -48,20 +48,20 @@ export function createSimulatedPhone(
   const { fakeAudioLoadResult } = state.getValue();
   if (fakeAudioLoadResult) fakes.audioPlayer.setLoadResult(fakeAudioLoadResult);
 
-  const { guardGetter, crashRender } = createRenderFault(fakes);
+  const { wrapGetter, crashRender } = createRenderFault(fakes);
   const controls = createPhoneControls({ clock, fakes, storage, state, isAppRunning, crashRender });
   const services: Services = {
     ...fakes,
     accessibility: {
       ...fakes.accessibility,
-      isReduceMotionEnabled: guardGetter(fakes.accessibility.isReduceMotionEnabled),
+      isReduceMotionEnabled: wrapGetter(fakes.accessibility.isReduceMotionEnabled),
     },
     audioPlayer: fakeAudioLoadResult ? fakes.audioPlayer : createDeviceAudioPlayer(),
     authentication: {
       authenticateOwner: () => Promise.resolve(state.getValue().authenticationResult),
     },
     linking: { ...fakes.linking, openSettings: () => controls.openApp('Settings') },
-    locale: { uses24HourClock: guardGetter(() => state.getValue().uses24HourClock) },
+    locale: { uses24HourClock: wrapGetter(() => state.getValue().uses24HourClock) },
     screenTime: {
       ...injectScreenTimeFaults(fakes.screenTime, state),
       get canOpenAppFromShield(): boolean {

@@ -11,7 +11,7 @@ export function injectStorageFaults(
   storage: KeyValueStorage,
   state: Observable<PhoneState>,
 ): KeyValueStorage {
-  function guardWrite(write: () => Promise<void>): Promise<void> {
+  function attemptWrite(write: () => Promise<void>): Promise<void> {
     if (!state.getValue().areWritesFailing) return write();
     return Promise.reject(new Error('Simulated storage write failure'));
   }
@@ -21,8 +21,8 @@ export function injectStorageFaults(
       state.getValue().loadingStoreNames.some((name) => STORE_DEFINITIONS[name].key === key)
         ? UNSETTLED_PROMISE
         : storage.getItem(key),
-    setItem: (key, value) => guardWrite(() => storage.setItem(key, value)),
-    multiRemove: (keys) => guardWrite(() => storage.multiRemove(keys)),
+    setItem: (key, value) => attemptWrite(() => storage.setItem(key, value)),
+    multiRemove: (keys) => attemptWrite(() => storage.multiRemove(keys)),
   };
 }
 
@@ -30,7 +30,7 @@ export function injectScreenTimeFaults(
   screenTime: ScreenTime,
   state: Observable<PhoneState>,
 ): ScreenTime {
-  function guardCall<Arguments extends unknown[], Result>(
+  function wrapCall<Arguments extends unknown[], Result>(
     call: (...values: Arguments) => Promise<Result>,
   ): typeof call {
     return (...values) => {
@@ -43,14 +43,14 @@ export function injectScreenTimeFaults(
 
   return {
     ...screenTime,
-    getAuthorizationStatus: guardCall(screenTime.getAuthorizationStatus),
-    applyConfiguration: guardCall(screenTime.applyConfiguration),
-    removeShield: guardCall(screenTime.removeShield),
-    applyShield: guardCall(screenTime.applyShield),
-    getActiveUnlocks: guardCall(screenTime.getActiveUnlocks),
-    cancelUnlocks: guardCall(screenTime.cancelUnlocks),
-    getQueuedActions: guardCall(screenTime.getQueuedActions),
-    acknowledgeAction: guardCall(screenTime.acknowledgeAction),
-    clearSharedState: guardCall(screenTime.clearSharedState),
+    getAuthorizationStatus: wrapCall(screenTime.getAuthorizationStatus),
+    applyConfiguration: wrapCall(screenTime.applyConfiguration),
+    removeShield: wrapCall(screenTime.removeShield),
+    applyShield: wrapCall(screenTime.applyShield),
+    getActiveUnlocks: wrapCall(screenTime.getActiveUnlocks),
+    cancelUnlocks: wrapCall(screenTime.cancelUnlocks),
+    getQueuedActions: wrapCall(screenTime.getQueuedActions),
+    acknowledgeAction: wrapCall(screenTime.acknowledgeAction),
+    clearSharedState: wrapCall(screenTime.clearSharedState),
   };
 }

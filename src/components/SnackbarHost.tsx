@@ -12,7 +12,7 @@ import { OVERLAY_STYLE } from './ui/overlayStyle';
 
 const MESSAGE_DURATION_MILLISECONDS = 8000;
 
-/** The app's single snackbar. A save error outlasts a temporary message shown in its position. */
+/** The app's single snackbar. A message hides the save error until it times out or is dismissed. */
 export function SnackbarHost({ position }: { position: 'top' | 'bottom' }): ReactNode {
   const { clock } = useServices();
   const { saveStatus } = useRuntime();

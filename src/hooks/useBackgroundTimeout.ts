@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 
 const MAX_BACKGROUND_MINUTES = 10;
 
-/** Calls `onTimeout` when the app returns after so long that a practice should start afresh. */
+/** Calls `onTimeout` when the app returns after `MAX_BACKGROUND_MINUTES` in the background. */
 export function useBackgroundTimeout(onTimeout: () => void): void {
   const { appState, clock } = useServices();
   const handleTimeout = useEffectEvent(onTimeout);

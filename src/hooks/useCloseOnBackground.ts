@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 
-/** Closes the focused screen on backgrounding, so that a later link starts its practice afresh. */
+/** Closes the focused screen on backgrounding, so that a later link restarts its practice. */
 export function useCloseOnBackground(): void {
   const navigation = useNavigation();
   const { appState } = useServices();

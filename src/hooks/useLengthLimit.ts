@@ -4,7 +4,7 @@ import { validateLengthChange } from '@/lib/text/textLength';
 
 interface LengthLimit {
   handleChangeText: (text: string) => void;
-  /** Explains the last change if it was refused. */
+  /** Explains the last change if it was rejected. */
   limitMessage: string | null;
 }
 
@@ -14,13 +14,18 @@ export function useLengthLimit(
   onChangeText: (text: string) => void,
   lengthLimit: number,
 ): LengthLimit {
-  const [refusal, setRefusal] = useState<{ value: string; message: string } | null>(null);
+  const [rejectedChange, setRejectedChange] = useState<{ value: string; message: string } | null>(
+    null,
+  );
 
   function handleChangeText(text: string): void {
     const message = validateLengthChange(value, text, lengthLimit);
-    setRefusal(message === null ? null : { value, message });
+    setRejectedChange(message === null ? null : { value, message });
     if (message === null) onChangeText(text);
   }
 
-  return { handleChangeText, limitMessage: refusal?.value === value ? refusal.message : null };
+  return {
+    handleChangeText,
+    limitMessage: rejectedChange?.value === value ? rejectedChange.message : null,
+  };
 }

@@ -21,7 +21,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** A change that exceeds this many characters is refused with a message. */
+  /** A change that exceeds this many characters is rejected with a message. */
   lengthLimit?: number;
   errorMessage?: string | null;
   /** Without an accent the field is neutral. */

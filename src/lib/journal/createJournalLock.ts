@@ -41,7 +41,7 @@ export function createJournalLock(
     const initialBackgroundCount = backgroundCount;
     try {
       const result = await authentication.authenticateOwner(promptMessage);
-      // A result delivered after the app left the foreground says nothing about who holds it now.
+      // The result is stale if the app entered the background during the prompt.
       return backgroundCount === initialBackgroundCount ? result : 'rejected';
     } finally {
       isPromptVisible = false;

@@ -34,7 +34,7 @@ export interface PauseController extends Pick<
   stop: () => Promise<void>;
 }
 
-/** Keeps the shields, the Pause sheet and the stored records in step until `stop` is called. */
+/** Synchronizes the shields, the Pause sheet and the stored records until `stop` is called. */
 export function createPauseController(services: Services, stores: Stores): PauseController {
   const { appState, clock, screenTime } = services;
   const queue = createScreenTimeQueue(services);
@@ -54,7 +54,7 @@ export function createPauseController(services: Services, stores: Stores): Pause
   let tappedRequest: PauseRequest | undefined;
   let isSyncQueued = false;
 
-  /** An Unlock that started after the press shows that an earlier process got the answer. */
+  /** An Unlock that started after the press shows that an earlier process resolved the request. */
   async function recoverOpenedOutcome(request: PauseRequest): Promise<void> {
     const unlocks = await queue.guardCall(screenTime.getActiveUnlocks);
     const unlock = unlocks.find(
@@ -134,6 +134,7 @@ export function createPauseController(services: Services, stores: Stores): Pause
       hasUnknownToken.setValue(false);
     },
     stop: async () => {
+      // `stop` can be called twice, so `splice` empties the array.
       for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
       expiryTimer.cancel();
       recorder.stop();

@@ -101,6 +101,7 @@ export function createRequestTracker(clock: Clock): RequestTracker {
       for (const request of requests.values()) {
         updateRequest(request, {
           hope: '',
+          // Makes the dismissal due at any clock time.
           hiddenAtMilliseconds: -Infinity,
           recordedOutcome: request.outcome ?? 'dismissed',
         });

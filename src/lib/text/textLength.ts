@@ -5,7 +5,7 @@ export function countCharacters(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
-/** Returns the message for a refused change, or null. Text over the limit can still be shortened. */
+/** Returns the message for a rejected change, or null. Text over `lengthLimit` can be shortened. */
 export function validateLengthChange(
   currentText: string,
   nextText: string,

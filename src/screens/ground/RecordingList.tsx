@@ -8,7 +8,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { RECORDINGS, type Recording, type RecordingId } from '@/data/recordings/recordings';
 import { useObservable } from '@/hooks/useObservable';
 
-const ICONS: Record<RecordingId, IconName> = {
+const RECORDING_ICONS: Record<RecordingId, IconName> = {
   'deep-rest': 'meditation',
   'sleep-meditation': 'moon-waning-crescent',
   'easing-anxiety': 'waves',
@@ -33,7 +33,7 @@ export function RecordingList(): ReactNode {
             key={recording.id}
             title={recording.title}
             subtitle={`${Math.round(recording.durationSec / 60)} min${isPlaying ? ' · Playing' : ''}`}
-            icon={ICONS[recording.id]}
+            icon={RECORDING_ICONS[recording.id]}
             accent="violet"
             trailing={<Icon name={isPlaying ? 'volume-high' : 'play'} color="violet" size={28} />}
             onPress={() => openRecording(recording)}

@@ -32,7 +32,7 @@ export function EntryBodyInput({ draft }: { draft: EntryDraft }): ReactNode {
   const isNearLimit = remainingLength < REMAINING_LENGTH_THRESHOLD;
 
   // The input scrolls itself: UITextView follows the caret, and a parent ScrollView would not.
-  // It is controlled, so that React Native reverts the native text after a refused change.
+  // It is controlled, so that React Native reverts the native text after a rejected change.
   return (
     <>
       <TextInput

@@ -16,7 +16,7 @@ function buildBlankEntry({ clock, createId }: Services): JournalEntry {
   return { id: createId(), createdAt, updatedAt: createdAt, promptId, body: '' };
 }
 
-/** Opens the entry `entryId`, or a new one, and saves it on every way out of the editor. */
+/** Opens the entry `entryId`, or a new one, and saves it when editing is interrupted or ends. */
 export function useEntryDraft(entryId: string | null): EntryDraft {
   const navigation = useNavigation();
   const services = useServices();

@@ -51,7 +51,7 @@ export function AppPickerForm({
 
   function saveChanges(): void {
     pause.saveSelection(selection);
-    // From here the shields are on, so a relaunch must reach the Pausing switch.
+    // The shields are now applied, so `onboarded` lets a relaunch reach the Pausing switch.
     updateSettings({ defaultOpenMinutes, onboarded: true });
     const isFirstSelection = selection !== null && !hadSelection;
     const needsNotifications = selection !== null && !screenTime.canOpenAppFromShield;

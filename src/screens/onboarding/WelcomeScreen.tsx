@@ -58,7 +58,7 @@ export function WelcomeScreen(): ReactNode {
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = event.nativeEvent.contentOffset.x;
     const nearestIndex = Math.round(offset / width);
-    // Offsets between two cards are ignored, or the animation after Continue would undo its step.
+    // Offsets between two cards are ignored, or the scroll after Continue would revert cardIndex.
     if (Math.abs(offset - nearestIndex * width) < 1) setCardIndex(nearestIndex);
   }
 

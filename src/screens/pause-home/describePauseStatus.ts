@@ -9,7 +9,7 @@ const UNLOCK_DETAILS = {
 
 export function describePauseStatus(
   status: PauseStatus,
-  formatClockTime: (time: Date) => string,
+  formatTime: (time: Date) => string,
 ): { title: string; detail: string } {
   switch (status.kind) {
     case 'on': {
@@ -22,7 +22,7 @@ export function describePauseStatus(
     }
     case 'unlocked':
       return {
-        title: `Paused until ${formatClockTime(status.endsAt)}`,
+        title: `Paused until ${formatTime(status.endsAt)}`,
         detail: UNLOCK_DETAILS[status.scope],
       };
     case 'off':

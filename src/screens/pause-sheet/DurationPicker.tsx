@@ -7,7 +7,7 @@ import { parseOpenMinutes } from '@/lib/pause/parseOpenMinutes';
 
 type DurationOption = number | 'custom';
 
-const OPTIONS: DurationOption[] = [...OPEN_MINUTES_PRESETS, 'custom'];
+const DURATION_OPTIONS: DurationOption[] = [...OPEN_MINUTES_PRESETS, 'custom'];
 const RANGE_TEXT = `from ${MIN_OPEN_MINUTES} to ${MAX_OPEN_MINUTES}`;
 
 interface DurationPickerProps {
@@ -39,7 +39,7 @@ export function DurationPicker({ initialMinutes, onChange }: DurationPickerProps
     <>
       <ChipGroup
         label="How long to open for"
-        options={OPTIONS}
+        options={DURATION_OPTIONS}
         value={customText === null ? presetMinutes : 'custom'}
         onChange={selectOption}
         formatOption={(option) => (option === 'custom' ? 'Custom' : `${option} min`)}

@@ -16,7 +16,7 @@ interface OpenedResultProps {
 }
 
 export function OpenedResult({ endsAt, isWholeSelection, onDone }: OpenedResultProps): ReactNode {
-  const formatClockTime = useClockTimeFormatter();
+  const formatTime = useClockTimeFormatter();
   const subject = isWholeSelection ? "They're" : "It's";
   return (
     <>
@@ -26,7 +26,7 @@ export function OpenedResult({ endsAt, isWholeSelection, onDone }: OpenedResultP
       <Heading autoFocus>
         {endsAt === null
           ? `${subject} open.`
-          : `${subject} open until ${formatClockTime(new Date(endsAt))}.`}
+          : `${subject} open until ${formatTime(new Date(endsAt))}.`}
       </Heading>
       {endsAt === null && (
         <AppText color="mutedText">

@@ -17,7 +17,7 @@ import { usePlayerPosition } from './usePlayerPosition';
 /** Leaves the previous sentence or the heading visible above the current sentence. */
 const SCROLL_MARGIN = 64;
 
-/** Scrolls with the voice until the user drags it, and again after they choose a sentence. */
+/** Scrolls to the playback position. A drag disables this, and pressing a sentence enables it. */
 export function Transcript({ recording }: { recording: Recording }): ReactNode {
   const { player } = useRuntime();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();

@@ -21,6 +21,7 @@ interface UrgeSetupProps {
 
 export function UrgeSetup({ onStart }: UrgeSetupProps): ReactNode {
   const { settings, updateSettings } = useSettings();
+  // Loads the store, which StoreErrorNotice does not.
   const isStoreUnreadable = useStore('urgeSessions').status === 'error';
   const [rating, setRating] = useState(DEFAULT_RATING);
   // Local state, so that the choice also works while the settings are unreadable.

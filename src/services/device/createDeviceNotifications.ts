@@ -2,7 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 
 import type { NotificationPermission, Notifications } from '@/services/Notifications';
 
-function toPermission({
+function convertPermission({
   granted,
   canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
@@ -23,9 +23,9 @@ export function createDeviceNotifications(): Notifications {
   });
 
   return {
-    getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
+    getPermission: async () => convertPermission(await ExpoNotifications.getPermissionsAsync()),
     requestPermission: async () =>
-      toPermission(
+      convertPermission(
         await ExpoNotifications.requestPermissionsAsync({
           ios: { allowAlert: true, allowSound: true },
         }),

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { flushPromises } from './flushPromises';
 
@@ -25,6 +26,11 @@ export function setSwitch(name: string, value: boolean) {
 
 export function typeText(label: string, text: string) {
   return runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export function showKeyboard() {
+  const endCoordinates = { screenY: 508, height: 336 };
+  return runAction(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }));
 }
 
 export function openTab(name: 'Pause' | 'Ground' | 'Journal' | 'You') {

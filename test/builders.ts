@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildPickerResult } from '@dev/fakes/screenTime/fakeSelection';
-import { buildPauseEvent as buildEventAt } from '@dev/scenarios/builders';
+import * as scenarioBuilders from '@dev/scenarios/builders';
 
 import type {
   AppSelection,
@@ -18,27 +17,28 @@ export const START_TIME = new Date(2027, 0, 8, 21, 0);
 export const TOKEN_REF = 'app:first';
 export const OTHER_TOKEN_REF = 'app:second';
 
+/** Converts a local "YYYY-MM-DD HH:mm" to the stored format. */
+export function convertToStoredTime(localTime: string) {
+  return new Date(localTime).toISOString();
+}
+
 export function buildAppSelection(tokenRefs = [TOKEN_REF, OTHER_TOKEN_REF]): AppSelection {
-  return { ...buildPickerResult(tokenRefs), updatedAt: START_TIME.toISOString() };
+  return scenarioBuilders.buildAppSelection(START_TIME, tokenRefs);
 }
 
 export function buildUnlock(overrides: Partial<Unlock> = {}): Unlock {
-  const { startedAt = START_TIME.toISOString(), minutes = 5 } = overrides;
-  const endsAt = new Date(Date.parse(startedAt) + minutes * 60_000).toISOString();
-  return {
-    id: randomUUID(),
-    tokenRef: TOKEN_REF,
-    startedAt,
-    minutes,
-    endsAt,
-    state: 'active',
-    ...overrides,
-  };
+  const { startedAt = START_TIME, minutes = 5 } = overrides;
+  const unlock = scenarioBuilders.buildActiveUnlock(new Date(startedAt), minutes, TOKEN_REF);
+  return { ...unlock, state: 'active', ...overrides };
 }
 
 /** `hour` and `weekday` follow `at` unless they are overridden. */
 export function buildPauseEvent(overrides: Partial<PauseEvent> = {}): PauseEvent {
-  return buildEventAt(new Date(overrides.at ?? START_TIME), overrides);
+  return scenarioBuilders.buildPauseEvent(new Date(overrides.at ?? START_TIME), overrides);
+}
+
+export function buildPauseEvents(eventCount: number, overrides: Partial<PauseEvent> = {}) {
+  return Array.from({ length: eventCount }, () => buildPauseEvent(overrides));
 }
 
 export function buildUrgeSession(overrides: Partial<UrgeSession> = {}): UrgeSession {
@@ -53,22 +53,10 @@ export function buildUrgeSession(overrides: Partial<UrgeSession> = {}): UrgeSess
 }
 
 export function buildJournalEntry(overrides: Partial<JournalEntry> = {}): JournalEntry {
-  const { createdAt = START_TIME.toISOString() } = overrides;
-  return {
-    id: randomUUID(),
-    createdAt,
-    updatedAt: createdAt,
-    promptId: null,
-    body: 'An entry',
-    ...overrides,
-  };
+  const { createdAt = START_TIME } = overrides;
+  return { ...scenarioBuilders.buildJournalEntry(new Date(createdAt), 'An entry'), ...overrides };
 }
 
 export function buildInsteadItems(texts: string[]): InsteadItem[] {
-  return texts.map((text, position) => ({
-    id: randomUUID(),
-    text,
-    position,
-    createdAt: START_TIME.toISOString(),
-  }));
+  return scenarioBuilders.buildInsteadItems(START_TIME, texts);
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeClock } from '@dev/fakes/createFakeClock';
 import { createFakeServices } from '@dev/fakes/createFakeServices';
 import type { FakeScreenTimeState } from '@dev/fakes/screenTime/fakeScreenTimeState';
+import { CORRUPT_VALUE } from '@dev/scenarios/builders';
 
 import type { Settings } from '@/lib/storage/schemas';
 import {
@@ -58,5 +59,9 @@ export function createTestDevice({
     return json === undefined ? defaultData : parseStoreValue(json, schema);
   }
 
-  return { ...services, clock, readStore };
+  function corruptStore(name: StoreName) {
+    services.storage.values.set(STORE_DEFINITIONS[name].key, CORRUPT_VALUE);
+  }
+
+  return { ...services, clock, readStore, corruptStore };
 }

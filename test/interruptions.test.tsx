@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { dismissSheet, openTab, pressButton, runAction, typeText } from '@test/actions';
+import { dismissSheet, openTab, pressButton, runAction } from '@test/actions';
 import { buildPauseEvent } from '@test/builders';
 import { crashRender } from '@test/crashRender';
+import { writeNewEntry } from '@test/journalActions';
 import { renderApp } from '@test/renderApp';
 import { openPauseSheet } from '@test/shieldActions';
 import { openYouRow } from '@test/youActions';
@@ -46,9 +47,7 @@ describe('deleted history does not return', () => {
 test('unsaved text survives a restart after a crash', async () => {
   const app = await renderApp();
   app.storage.setWritesFailing(true);
-  await openTab('Journal');
-  await pressButton('New entry');
-  await typeText('Journal entry', 'Not stored yet');
+  await writeNewEntry('Not stored yet');
 
   await crashRender(app);
   await pressButton('Restart Ajar');
@@ -75,7 +74,7 @@ test.each([
 
 test("a link closes a tab's dialog", async () => {
   const app = await renderApp();
-  app.storage.values.set('ajar.journalEntries', '{');
+  app.corruptStore('journalEntries');
   await openTab('Journal');
   await pressButton('Reset');
 

@@ -36,7 +36,12 @@ export async function launchApp(device: TestDevice) {
     return runAction(cleanup);
   }
 
+  function setAppStatus(status: AppStatus) {
+    return runAction(() => device.appState.setStatus(status));
+  }
+
   await mountApp();
+
   return {
     ...device,
     terminateApp,
@@ -45,7 +50,12 @@ export async function launchApp(device: TestDevice) {
       await mountApp();
     },
     advanceSeconds: (seconds: number) => runAction(() => device.clock.advanceSeconds(seconds)),
-    setAppStatus: (status: AppStatus) => runAction(() => device.appState.setStatus(status)),
+    setAppStatus,
+    /** Moves the app to the background and back to the foreground. */
+    reactivateApp: async () => {
+      await setAppStatus('background');
+      await setAppStatus('active');
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, typeText } from '@test/actions';
+import { pressButton } from '@test/actions';
+import { writeNewEntry } from '@test/journalActions';
 import { skipWelcome } from '@test/onboardingActions';
 import { renderApp } from '@test/renderApp';
 
@@ -34,9 +35,7 @@ test('Breathe runs to its end', async () => {
 test('the journal stores an entry', async () => {
   const app = await refuseScreenTimeAccess();
 
-  await openTab('Journal');
-  await pressButton('New entry');
-  await typeText('Journal entry', 'Still here');
+  await writeNewEntry('Still here');
   await pressButton('Back');
 
   expect(app.readStore('journalEntries')).toMatchObject([{ body: 'Still here' }]);

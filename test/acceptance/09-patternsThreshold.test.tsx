@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUrgeSession } from '@test/builders';
+import { buildPauseEvents, buildUrgeSession, convertToStoredTime } from '@test/builders';
 import { createTestDevice } from '@test/createTestDevice';
-import { buildPauseEvents, toStoredTime } from '@test/historyBuilders';
 import { launchApp, renderApp } from '@test/renderApp';
 import { pressShieldButton } from '@test/shieldActions';
 import { openYouRow } from '@test/youActions';
@@ -10,8 +9,8 @@ import { openYouRow } from '@test/youActions';
 const NOT_ENOUGH_MESSAGE = 'Not enough yet to see a pattern.';
 
 const EVENING_EVENTS = [
-  ...buildPauseEvents(6, { at: toStoredTime('2027-01-06 21:15'), hope: 'a reply' }),
-  ...buildPauseEvents(4, { at: toStoredTime('2027-01-07 22:40'), outcome: 'opened' }),
+  ...buildPauseEvents(6, { at: convertToStoredTime('2027-01-06 21:15'), hope: 'a reply' }),
+  ...buildPauseEvents(4, { at: convertToStoredTime('2027-01-07 22:40'), outcome: 'opened' }),
 ];
 
 const URGE_SESSIONS = [1, 2, 3].map((after) => buildUrgeSession({ before: 7, after }));
@@ -91,7 +90,7 @@ test.each([
 
 test('unreadable events show an error, not the not-enough message', async () => {
   const device = createTestDevice();
-  device.storage.values.set('ajar.pauseEvents', '{');
+  device.corruptStore('pauseEvents');
   await launchApp(device);
 
   await openYouRow('Patterns');
@@ -102,7 +101,7 @@ test('unreadable events show an error, not the not-enough message', async () => 
 
 test('unreadable Urge Waves leave the other patterns visible', async () => {
   const device = createTestDevice({ pauseEvents: EVENING_EVENTS });
-  device.storage.values.set('ajar.urgeSessions', '{');
+  device.corruptStore('urgeSessions');
   await launchApp(device);
 
   await openYouRow('Patterns');

@@ -182,7 +182,7 @@ test('a failed cancellation can be retried', async () => {
 
 test('unreadable settings replace the controls with an error', async () => {
   const device = createTestDevice();
-  device.storage.values.set('ajar.settings', '{');
+  device.corruptStore('settings');
 
   await openReminder(device);
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { secondsInDay } from 'date-fns/constants';
 
-import { openTab, pressButton, typeText } from '@test/actions';
-import { createPopulatedDevice, expectNoData } from '@test/deletionActions';
+import { pressButton, typeText } from '@test/actions';
 import { skipWelcome } from '@test/onboardingActions';
+import { startRecording } from '@test/playerActions';
+import { createPopulatedDevice, expectNoData } from '@test/populatedDevice';
 import { launchApp } from '@test/renderApp';
 import { deleteAllData, openDeleteDataSheet } from '@test/youActions';
 
@@ -64,8 +65,7 @@ test('nothing returns after a day and a relaunch', async () => {
 
 test('stops the audio and clears the lock screen', async () => {
   const { audioPlayer } = await launchPopulatedApp();
-  await openTab('Ground');
-  await pressButton('Sleep meditation');
+  await startRecording('Sleep meditation');
   await pressButton('Close');
   expect(audioPlayer.isPlaying()).toBe(true);
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { dismissSheet, pressButton, runAction } from '@test/actions';
 import { TOKEN_REF } from '@test/builders';
-import { createPopulatedDevice, expectNoData } from '@test/deletionActions';
 import { deferNextCall } from '@test/deferNextCall';
+import { createPopulatedDevice, expectNoData } from '@test/populatedDevice';
 import { launchApp } from '@test/renderApp';
 import { openPauseSheet } from '@test/shieldActions';
 import { deleteAllData, openYouRow, setReminderTime } from '@test/youActions';

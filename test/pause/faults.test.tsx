@@ -6,11 +6,6 @@ import { crashRender } from '@test/crashRender';
 import { launchApp, renderApp } from '@test/renderApp';
 import { openPauseSheet, pressShieldButton } from '@test/shieldActions';
 
-async function reactivateApp(app) {
-  await app.setAppStatus('background');
-  await app.setAppStatus('active');
-}
-
 function expectStoredOutcomes(app, expectedOutcomes) {
   expect(app.readStore('pauseEvents').map((event) => event.outcome)).toEqual(expectedOutcomes);
   expect(app.screenTime.state.getValue().actions).toEqual([]);
@@ -104,7 +99,7 @@ describe('after a failed sync', () => {
     jest
       .spyOn(app.screenTime, 'getActiveUnlocks')
       .mockRejectedValueOnce(new Error('Native failure'));
-    await reactivateApp(app);
+    await app.reactivateApp();
     return app;
   }
 
@@ -118,7 +113,7 @@ describe('after a failed sync', () => {
   test('the next successful sync restores the shields', async () => {
     const app = await failSync();
 
-    await reactivateApp(app);
+    await app.reactivateApp();
 
     expect(app.screenTime.isShielded(TOKEN_REF)).toBe(true);
     expect(screen.getByText('Pauses on for 2 apps')).toBeOnTheScreen();
@@ -161,7 +156,7 @@ describe('a render crash', () => {
     const app = await renderApp();
     await crashRender(app);
 
-    await reactivateApp(app);
+    await app.reactivateApp();
 
     expect(app.screenTime.isShielded(TOKEN_REF)).toBe(false);
   });

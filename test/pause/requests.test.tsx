@@ -37,8 +37,7 @@ describe('showing the sheet', () => {
     await openPauseSheet(app);
     await dismissSheet();
 
-    await app.setAppStatus('background');
-    await app.setAppStatus('active');
+    await app.reactivateApp();
 
     expect(queryQuestion()).not.toBeOnTheScreen();
   });

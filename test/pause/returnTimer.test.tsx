@@ -45,8 +45,7 @@ describe('the shield returns on time and not before', () => {
     await startUnlock(app, 5);
     jest.spyOn(app.screenTime, 'applyConfiguration').mockReturnValueOnce(new Promise(() => {}));
 
-    await app.setAppStatus('background');
-    await app.setAppStatus('active');
+    await app.reactivateApp();
     await app.advanceSeconds(3);
     await pressButton('Try again');
 

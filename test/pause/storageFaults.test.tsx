@@ -1,46 +1,58 @@
 import { screen } from '@testing-library/react-native';
 
+import { CORRUPT_VALUE } from '@dev/scenarios/builders';
 import { pressButton, setSwitch } from '@test/actions';
 import { TOKEN_REF } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { openPauseSheet } from '@test/shieldActions';
 
-import { STORAGE_KEYS } from '@/lib/storage/storeDefinitions';
+import { STORE_DEFINITIONS } from '@/lib/storage/storeDefinitions';
 
-const CORRUPT_VALUE = '{"version":1,"da';
-
-async function relaunchWithCorruptStore(key) {
+async function relaunchWithCorruptStore(storeName) {
   const app = await renderApp();
-  app.storage.values.set(key, CORRUPT_VALUE);
+  app.corruptStore(storeName);
   await app.relaunchApp();
   return app;
 }
 
-test.each(STORAGE_KEYS)('the pause works without overwriting a corrupt %s', async (key) => {
-  const app = await relaunchWithCorruptStore(key);
+describe.each(Object.keys(STORE_DEFINITIONS))('with a corrupt %s store', (storeName) => {
+  async function startUnlock() {
+    const app = await relaunchWithCorruptStore(storeName);
+    await openPauseSheet(app);
+    await pressButton('Open for 5 min');
+    return app;
+  }
 
-  await openPauseSheet(app);
-  await pressButton('Open for 5 min');
-  expect(app.screenTime.isShielded(TOKEN_REF)).toBe(false);
-  await app.advanceSeconds(300);
+  test('an Unlock removes the shield until it expires', async () => {
+    const app = await startUnlock();
+    expect(app.screenTime.isShielded(TOKEN_REF)).toBe(false);
 
-  expect(app.screenTime.isShielded(TOKEN_REF)).toBe(true);
-  expect(app.storage.values.get(key)).toBe(CORRUPT_VALUE);
+    await app.advanceSeconds(300);
+
+    expect(app.screenTime.isShielded(TOKEN_REF)).toBe(true);
+  });
+
+  test('an Unlock does not overwrite the stored value', async () => {
+    const app = await startUnlock();
+
+    await app.advanceSeconds(300);
+
+    expect(app.storage.values.get(STORE_DEFINITIONS[storeName].key)).toBe(CORRUPT_VALUE);
+  });
 });
 
 test('with unreadable settings, shields removed by a fault stay reported as off', async () => {
-  const app = await relaunchWithCorruptStore('ajar.settings');
+  const app = await relaunchWithCorruptStore('settings');
   jest.spyOn(app.screenTime, 'getActiveUnlocks').mockRejectedValueOnce(new Error('Native failure'));
   await app.relaunchApp();
 
-  await app.setAppStatus('background');
-  await app.setAppStatus('active');
+  await app.reactivateApp();
 
   expect(screen.getByText('Pauses are off for now')).toBeOnTheScreen();
 });
 
 test('Pause home reports an unreadable history after a pause', async () => {
-  await openPauseSheet(await relaunchWithCorruptStore('ajar.pauseEvents'));
+  await openPauseSheet(await relaunchWithCorruptStore('pauseEvents'));
 
   await pressButton('Open for 5 min');
   await pressButton('Done');
@@ -49,7 +61,7 @@ test('Pause home reports an unreadable history after a pause', async () => {
 });
 
 test('a retry that fails again says so', async () => {
-  await relaunchWithCorruptStore('ajar.settings');
+  await relaunchWithCorruptStore('settings');
 
   await pressButton('Try again');
 
@@ -57,7 +69,7 @@ test('a retry that fails again says so', async () => {
 });
 
 test('a cancelled reset leaves the stored value', async () => {
-  const { storage } = await relaunchWithCorruptStore('ajar.appSelection');
+  const { storage } = await relaunchWithCorruptStore('appSelection');
 
   await pressButton('Reset');
   await pressButton('Not now');
@@ -66,7 +78,7 @@ test('a cancelled reset leaves the stored value', async () => {
 });
 
 test('a confirmed reset makes the store usable', async () => {
-  await relaunchWithCorruptStore('ajar.appSelection');
+  await relaunchWithCorruptStore('appSelection');
 
   await pressButton('Reset');
   await pressButton('Reset your chosen apps');
@@ -75,7 +87,7 @@ test('a confirmed reset makes the store usable', async () => {
 });
 
 test('resetting the settings cannot turn the journal lock off', async () => {
-  const app = await relaunchWithCorruptStore('ajar.settings');
+  const app = await relaunchWithCorruptStore('settings');
 
   await pressButton('Reset');
   await pressButton('Reset your settings');

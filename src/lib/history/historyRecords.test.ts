@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-import { buildPauseEvent, buildUrgeSession, START_TIME } from '@test/builders';
-import { toStoredTime } from '@test/historyBuilders';
+import { buildPauseEvent, buildUrgeSession, convertToStoredTime, START_TIME } from '@test/builders';
 
 import { selectNewestRecords, startsNewDay } from './historyRecords';
 
@@ -49,8 +48,8 @@ test.each([
   ['2027-01-07 23:59', '2027-01-08 00:00', true],
   ['2027-01-08 00:00', '2027-01-08 23:59', false],
 ])('%s after %s starts a new local day: %s', (time, previousTime, expected) => {
-  const record = buildPauseEvent({ at: toStoredTime(time) });
-  const previousRecord = buildPauseEvent({ at: toStoredTime(previousTime) });
+  const record = buildPauseEvent({ at: convertToStoredTime(time) });
+  const previousRecord = buildPauseEvent({ at: convertToStoredTime(previousTime) });
 
   expect(startsNewDay(record, previousRecord)).toBe(expected);
 });

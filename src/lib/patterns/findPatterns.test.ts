@@ -1,7 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { buildPauseEvent, buildUrgeSession, START_TIME } from '@test/builders';
-import { buildPauseEvents } from '@test/historyBuilders';
+import { buildPauseEvent, buildPauseEvents, buildUrgeSession, START_TIME } from '@test/builders';
 
 import { findPatterns } from './findPatterns';
 

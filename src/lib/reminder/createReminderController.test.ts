@@ -64,7 +64,7 @@ test('does not request the permission at launch', async () => {
 
 test('leaves the reminder pending while the settings are unreadable', async () => {
   const device = createDevice({ scheduled: [REMINDER] });
-  device.storage.values.set('ajar.settings', '{');
+  device.corruptStore('settings');
 
   await startController(device);
 

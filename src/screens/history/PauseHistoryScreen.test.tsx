@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, runAction } from '@test/actions';
-import { buildPauseEvent, buildUrgeSession } from '@test/builders';
+import {
+  buildPauseEvent,
+  buildPauseEvents,
+  buildUrgeSession,
+  convertToStoredTime,
+} from '@test/builders';
 import { createTestDevice } from '@test/createTestDevice';
-import { buildPauseEvents, toStoredTime } from '@test/historyBuilders';
 import { launchApp } from '@test/renderApp';
 import { openYouRow } from '@test/youActions';
 
@@ -11,12 +15,16 @@ const HOPE = '<b>"שלום"</b> 👩‍👩‍👧';
 
 // In append order, which differs from the order of `at`.
 const PAUSE_EVENTS = [
-  buildPauseEvent({ at: toStoredTime('2027-01-07 22:10'), kind: 'stuck' }),
-  buildPauseEvent({ at: toStoredTime('2027-01-08 20:05'), outcome: 'opened', openMinutes: 10 }),
-  buildPauseEvent({ at: toStoredTime('2027-01-08 08:00'), hope: HOPE }),
-  buildPauseEvent({ at: toStoredTime('2027-01-04 09:30'), outcome: 'dismissed' }),
+  buildPauseEvent({ at: convertToStoredTime('2027-01-07 22:10'), kind: 'stuck' }),
+  buildPauseEvent({
+    at: convertToStoredTime('2027-01-08 20:05'),
+    outcome: 'opened',
+    openMinutes: 10,
+  }),
+  buildPauseEvent({ at: convertToStoredTime('2027-01-08 08:00'), hope: HOPE }),
+  buildPauseEvent({ at: convertToStoredTime('2027-01-04 09:30'), outcome: 'dismissed' }),
 ];
-const URGE_SESSIONS = [buildUrgeSession({ at: toStoredTime('2027-01-08 12:00'), after: 0 })];
+const URGE_SESSIONS = [buildUrgeSession({ at: convertToStoredTime('2027-01-08 12:00'), after: 0 })];
 
 function createDevice() {
   return createTestDevice({ pauseEvents: PAUSE_EVENTS, urgeSessions: URGE_SESSIONS });
@@ -127,7 +135,7 @@ test('reports a deletion that could not be written', async () => {
 
 test('lists the Urge Waves below the error of unreadable pauses', async () => {
   const device = createDevice();
-  device.storage.values.set('ajar.pauseEvents', '{');
+  device.corruptStore('pauseEvents');
 
   await openHistory(device);
 

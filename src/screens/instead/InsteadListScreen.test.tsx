@@ -198,7 +198,7 @@ describe('reordering', () => {
 
 test('an unreadable list shows its error instead of the field', async () => {
   const device = createTestDevice();
-  device.storage.values.set('ajar.insteadItems', '{');
+  device.corruptStore('insteadItems');
   await launchApp(device);
 
   await openYouRow('Instead List');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { PROMPTS } from '@/data/prompts';
-import { pressButton, runAction } from '@test/actions';
+import { pressButton, runAction, showKeyboard } from '@test/actions';
 import { buildJournalEntry } from '@test/builders';
 import { getEditor, openEntry, typeEntryBody, writeNewEntry } from '@test/journalActions';
 import { renderApp } from '@test/renderApp';
@@ -145,9 +145,7 @@ test.each([
 test('a header button dismisses the keyboard', async () => {
   await renderEditor();
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
-  await runAction(() =>
-    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 508, height: 336 } }),
-  );
+  await showKeyboard();
 
   await pressButton('Hide keyboard');
 

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { CORRUPT_VALUE } from '@dev/scenarios/builders';
 import { openTab, pressButton, runAction } from '@test/actions';
 import { createTestDevice } from '@test/createTestDevice';
 import { getEditor, openEntry, typeEntryBody, writeNewEntry } from '@test/journalActions';
 import { deferNextCall } from '@test/deferNextCall';
 import { launchApp, renderApp, type TestApp } from '@test/renderApp';
 import { deleteAllData } from '@test/youActions';
-
-const JOURNAL_KEY = 'ajar.journalEntries';
 
 describe('0.5 s after a keystroke', () => {
   let app: TestApp;
@@ -105,12 +104,11 @@ test('a slow autosave cannot overwrite a later one', async () => {
 });
 
 describe('a corrupt journal value', () => {
-  const CORRUPT_VALUE = '{"version":1,"data":[{"body":"Half an entr';
   let app: TestApp;
 
   beforeEach(async () => {
     const device = createTestDevice();
-    device.storage.values.set(JOURNAL_KEY, CORRUPT_VALUE);
+    device.corruptStore('journalEntries');
     app = await launchApp(device);
     await openTab('Journal');
   });
@@ -125,7 +123,7 @@ describe('a corrupt journal value', () => {
     await app.setAppStatus('background');
     await app.terminateApp();
 
-    expect(app.storage.values.get(JOURNAL_KEY)).toBe(CORRUPT_VALUE);
+    expect(app.storage.values.get('ajar.journalEntries')).toBe(CORRUPT_VALUE);
   });
 
   test('is replaced by a confirmed reset', async () => {

@@ -10,7 +10,7 @@ import {
   typeEntryBody,
   writeNewEntry,
 } from '@test/journalActions';
-import { renderApp, type TestApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { openPauseSheet } from '@test/shieldActions';
 import { openYouRow } from '@test/youActions';
 
@@ -23,11 +23,6 @@ async function renderWithLock(result: AuthenticationResult, journalLockEnabled =
   });
   app.authentication.result.setValue(result);
   return { ...app, authenticateOwner: jest.spyOn(app.authentication, 'authenticateOwner') };
-}
-
-async function leaveAndReturn(app: TestApp) {
-  await app.setAppStatus('background');
-  await app.setAppStatus('active');
 }
 
 /** Includes covered screens, which a back swipe would reveal. */
@@ -67,7 +62,7 @@ describe('opening the Journal tab', () => {
 
   test('requires authentication while the settings are unreadable', async () => {
     const app = await renderWithLock('rejected', false);
-    app.storage.values.set('ajar.settings', '{');
+    app.corruptStore('settings');
     await app.relaunchApp();
 
     await openTab('Journal');
@@ -107,7 +102,7 @@ describe('after the background', () => {
     const app = await renderWithLock('authenticated');
     await openEntry();
 
-    await leaveAndReturn(app);
+    await app.reactivateApp();
 
     expectLockedJournal();
   });
@@ -115,7 +110,7 @@ describe('after the background', () => {
   test('unlocking returns to the text being written', async () => {
     const app = await renderWithLock('authenticated');
     await writeNewEntry('Half a thought');
-    await leaveAndReturn(app);
+    await app.reactivateApp();
 
     await pressButton('Unlock journal');
 
@@ -127,7 +122,7 @@ describe('after the background', () => {
     await openEntry();
     await pressButton('Delete entry');
 
-    await leaveAndReturn(app);
+    await app.reactivateApp();
 
     expect(screen.queryByText('Delete this entry?')).toBeNull();
   });
@@ -138,7 +133,7 @@ describe('after the background', () => {
     await typeEntryBody('');
     await pressButton('Back');
 
-    await leaveAndReturn(app);
+    await app.reactivateApp();
 
     expect(screen.queryByText('Undo')).toBeNull();
   });
@@ -147,7 +142,7 @@ describe('after the background', () => {
     const app = await renderWithLock('authenticated');
     await openEntry();
     await typeEntryBody('');
-    await leaveAndReturn(app);
+    await app.reactivateApp();
 
     await pressButton('Back');
 
@@ -170,7 +165,7 @@ describe('after the background', () => {
     await openEntry();
     app.authenticateOwner.mockClear();
 
-    await leaveAndReturn(app);
+    await app.reactivateApp();
     await runAction(() => app.linking.openUrl('ajar://breathe'));
     await pressButton('Close');
 
@@ -216,7 +211,7 @@ describe('the "Lock journal" switch', () => {
 
   test('says that unreadable settings keep the lock on', async () => {
     const app = await renderWithLock('authenticated');
-    app.storage.values.set('ajar.settings', '{');
+    app.corruptStore('settings');
     await app.relaunchApp();
 
     await setLockSwitch(false);

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 
-import { pressButton, runAction, selectRadio, typeText } from '@test/actions';
+import { pressButton, runAction, selectRadio, showKeyboard, typeText } from '@test/actions';
 import { START_TIME } from '@test/builders';
 import { createTestDevice } from '@test/createTestDevice';
 import { launchApp, renderApp } from '@test/renderApp';
@@ -126,11 +125,7 @@ describe('input', () => {
   test('the breath is hidden while the keyboard is up', async () => {
     await renderSheet();
 
-    await runAction(() =>
-      DeviceEventEmitter.emit('keyboardWillShow', {
-        endCoordinates: { screenY: 500, height: 344 },
-      }),
-    );
+    await showKeyboard();
 
     expect(screen.getByTestId('pause-breath', { includeHiddenElements: true })).toHaveStyle({
       display: 'none',

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '@test/actions';
+import { pressButton } from '@test/actions';
 import { startBreathe } from '@test/practiceActions';
 import { renderApp } from '@test/renderApp';
+import { openYouRow } from '@test/youActions';
 
 test.each(['stuck', 'urge', 'breathe'])('offers ajar://%s for copying', async (id) => {
   await renderApp();
-  await openTab('You');
 
-  await pressButton('Shortcuts');
+  await openYouRow('Shortcuts');
 
   expect(screen.getByText(`ajar://${id}`)).toHaveProp('selectable', true);
 });
@@ -19,8 +19,7 @@ test('stays open over an ending while the user is in another app', async () => {
   await app.advanceSeconds(60);
   await pressButton('Get here from any app');
 
-  await app.setAppStatus('background');
-  await app.setAppStatus('active');
+  await app.reactivateApp();
 
   expect(screen.getByRole('heading', { name: 'Shortcuts' })).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 
-import { dismissSheet, pressButton, runAction, selectRadio, typeText } from '@test/actions';
+import { dismissSheet, pressButton, selectRadio, showKeyboard, typeText } from '@test/actions';
 import { buildInsteadItems, START_TIME, TOKEN_REF } from '@test/builders';
 import type { TestDeviceOptions } from '@test/createTestDevice';
 import { getBreathCount } from '@test/practiceActions';
@@ -176,11 +175,7 @@ describe('choosing one next thing', () => {
   test('the list is hidden while the keyboard is open', async () => {
     await renderStep(3);
 
-    await runAction(() =>
-      DeviceEventEmitter.emit('keyboardWillShow', {
-        endCoordinates: { screenY: 508, height: 336 },
-      }),
-    );
+    await showKeyboard();
 
     expect(screen.queryByRole('radio')).toBeNull();
     expect(screen.getByLabelText(FIELD_LABEL)).toBeVisible();
@@ -213,8 +208,7 @@ describe('"Lock my phone for now"', () => {
     const app = await renderStep(3);
     await pressButton(LOCK_LABEL);
 
-    await app.setAppStatus('background');
-    await app.setAppStatus('active');
+    await app.reactivateApp();
 
     expect(screen.getByRole('button', { name: 'Edit apps' })).toBeOnTheScreen();
   });

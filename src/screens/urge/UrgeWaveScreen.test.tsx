@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { CORRUPT_VALUE } from '@dev/scenarios/builders';
 import { pressButton, runAction, selectRadio } from '@test/actions';
 import { buildUrgeSession, START_TIME } from '@test/builders';
 import { createTestDevice } from '@test/createTestDevice';
@@ -98,7 +99,7 @@ describe('the stored session', () => {
 describe('with an unreadable store', () => {
   function launchWithUnreadableStore() {
     const device = createTestDevice();
-    device.storage.values.set('ajar.urgeSessions', '{');
+    device.corruptStore('urgeSessions');
     return launchApp(device);
   }
 
@@ -116,7 +117,7 @@ describe('with an unreadable store', () => {
     await startWave();
     await finishWave(3);
 
-    expect(storage.values.get('ajar.urgeSessions')).toBe('{');
+    expect(storage.values.get('ajar.urgeSessions')).toBe(CORRUPT_VALUE);
   });
 });
 

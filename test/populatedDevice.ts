@@ -1,12 +1,12 @@
 import {
   buildInsteadItems,
   buildJournalEntry,
+  buildPauseEvents,
   buildUnlock,
   buildUrgeSession,
   OTHER_TOKEN_REF,
 } from './builders';
 import { createTestDevice, type TestDevice } from './createTestDevice';
-import { buildPauseEvents } from './historyBuilders';
 
 /** A device with data in every store, an active unlock, and pending and delivered notifications. */
 export function createPopulatedDevice() {

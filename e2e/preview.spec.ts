@@ -120,14 +120,19 @@ test('Ajar restarts after a render crash', async ({ page, phone }) => {
   await expect(getHeading(page, 'Pauses on for 2 apps')).toBeVisible();
 });
 
-test('at phone width the app fills the window and the panel folds away', async ({
-  page,
-  phone,
-}) => {
-  await phone.loadScenario('onboarded');
+test.describe('at phone width', () => {
+  test.beforeEach(async ({ page, phone }) => {
+    await phone.loadScenario('onboarded');
+    await page.setViewportSize(SMALL_VIEWPORT);
+  });
 
-  await page.setViewportSize(SMALL_VIEWPORT);
+  test('the panel is hidden', async ({ page }) => {
+    await expect(getButton(page, 'Home Screen')).toBeHidden();
+  });
 
-  await expect(getButton(page, 'Home Screen')).toBeHidden();
-  expect(await page.getByTestId('app').boundingBox()).toEqual({ x: 0, y: 0, ...SMALL_VIEWPORT });
+  test('the app fills the window', async ({ page }) => {
+    await expect
+      .poll(() => page.getByTestId('app').boundingBox())
+      .toEqual({ x: 0, y: 0, ...SMALL_VIEWPORT });
+  });
 });

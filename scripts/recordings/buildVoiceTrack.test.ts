@@ -6,10 +6,15 @@ function synthesizeTwoSeconds() {
   return Buffer.alloc(2 * BYTES_PER_SECOND, 1);
 }
 
-test('places a segment at its start time in a track of the given duration', () => {
+test('writes a segment at its start time', () => {
   const track = buildVoiceTrack([[1.5, 'First.']], 5, synthesizeTwoSeconds);
 
   expect(track.indexOf(1)).toBe(1.5 * BYTES_PER_SECOND);
+});
+
+test('returns a track of durationSeconds', () => {
+  const track = buildVoiceTrack([[1.5, 'First.']], 5, synthesizeTwoSeconds);
+
   expect(track.length).toBe(5 * BYTES_PER_SECOND);
 });
 

@@ -123,7 +123,13 @@ test('tapping the notification opens the Ground tab', async () => {
   expect(screen.getByRole('heading', { name: 'Ground' })).toBeOnTheScreen();
 });
 
-test('a denied permission shows a message with a Settings link', async () => {
+test('a denied permission is reported', async () => {
+  await enableAndDenyPermission();
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+});
+
+test('a denied permission links to Settings', async () => {
   const device = createTestDevice();
   const openSettings = jest.spyOn(device.linking, 'openSettings');
   device.notifications.updateState({ promptResponse: 'denied' });
@@ -132,7 +138,6 @@ test('a denied permission shows a message with a Settings link', async () => {
   await setSwitch('Remind me', true);
   await pressButton('Open Settings');
 
-  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 

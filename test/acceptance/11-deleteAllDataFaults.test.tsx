@@ -41,10 +41,15 @@ test('clears the shields and App Group, then the stores, then the notifications'
 });
 
 describe.each(STEPS)('when %s.%s fails', (serviceName, methodName) => {
-  test('the failure is reported and no app stays shielded', async () => {
-    const { screenTime } = await deleteWithFailedStep(serviceName, methodName);
+  test('the failure is reported', async () => {
+    await deleteWithFailedStep(serviceName, methodName);
 
     expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
+  });
+
+  test('no app stays shielded', async () => {
+    const { screenTime } = await deleteWithFailedStep(serviceName, methodName);
+
     expect(screenTime.isShielded(TOKEN_REF)).toBe(false);
   });
 
@@ -77,7 +82,7 @@ test('"Not now" returns to the app with the data that remains', async () => {
   expect(screen.getByText('You put the phone down 5 of 5 times.')).toBeOnTheScreen();
 });
 
-test('a reminder that removeAll left behind is cancelled at the next launch', async () => {
+test('a reminder that removeAll failed to remove is cancelled at the next launch', async () => {
   const app = await deleteWithFailedStep('notifications', 'removeAll');
 
   await app.relaunchApp();

@@ -60,10 +60,15 @@ test('has one heading for each day, without a total', async () => {
   expect(headings).toEqual(['Pause history', 'Today', 'Yesterday', 'Monday 4 January']);
 });
 
-test('shows the answers as they were given', async () => {
+test('shows the hope verbatim', async () => {
   await openHistory();
 
   expect(screen.getByText(`Hoping to find “${HOPE}”`)).toBeOnTheScreen();
+});
+
+test('shows both urge ratings, including 0', async () => {
+  await openHistory();
+
   expect(screen.getByText('Urge 7 before, 0 after')).toBeOnTheScreen();
 });
 

@@ -138,9 +138,14 @@ describe('the first Save', () => {
     expect(app.screenTime.isShielded(TOKEN_REF)).toBe(true);
   });
 
-  test('shows what happens next until the card is dismissed', async () => {
+  test('shows the intro card', async () => {
     await completeOnboarding(await renderApp({ isFreshInstall: true }));
+
     expect(screen.getByText('What happens next')).toBeOnTheScreen();
+  });
+
+  test('shows an intro card that Dismiss removes', async () => {
+    await completeOnboarding(await renderApp({ isFreshInstall: true }));
 
     await pressButton('Dismiss');
 

@@ -82,18 +82,27 @@ describe('the stored session', () => {
     expect(app.readStore('urgeSessions')).toMatchObject([{ after: 6 }, { after: null }]);
   });
 
-  test('is written whole by Retry after failed writes', async () => {
+  test('is written with both ratings by Retry after failed writes', async () => {
     const app = await renderApp();
     app.storage.setWritesFailing(true);
     await startWave(7);
     await finishWave(3);
-    expect(screen.getByText("Couldn't save. Try again.")).toBeOnTheScreen();
 
     app.storage.setWritesFailing(false);
     await pressButton('Retry');
 
     expect(app.readStore('urgeSessions')).toMatchObject([{ before: 7, after: 3 }]);
   });
+});
+
+test('a failed write shows the save error', async () => {
+  const app = await renderApp();
+  app.storage.setWritesFailing(true);
+
+  await startWave(7);
+  await finishWave(3);
+
+  expect(screen.getByText("Couldn't save. Try again.")).toBeOnTheScreen();
 });
 
 describe('with an unreadable store', () => {
@@ -103,7 +112,7 @@ describe('with an unreadable store', () => {
     return launchApp(device);
   }
 
-  test('the first screen says so', async () => {
+  test('the setup screen shows the error', async () => {
     await launchWithUnreadableStore();
 
     await pressButton('Urge Wave');
@@ -182,7 +191,7 @@ test('the boat moves while no JavaScript timer fires', async () => {
   expect(getBoatTransform()).not.toEqual(initialTransform);
 });
 
-test('the boat stands still under Reduce Motion', async () => {
+test('the boat does not move under Reduce Motion', async () => {
   const { accessibility } = await renderApp();
   await runAction(() => accessibility.setReduceMotion(true));
   await startWave();

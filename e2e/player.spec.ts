@@ -40,7 +40,7 @@ for (const title of ['Non-Sleep Deep Rest', 'Sleep meditation', 'Easing anxiety'
   });
 }
 
-test('plays on from where the scrubber is released', async ({ page }) => {
+test('resumes from the position at which the scrubber is released', async ({ page }) => {
   await playFirstSecond(page, 'Easing anxiety');
 
   await dragScrubber(page, 0.5);

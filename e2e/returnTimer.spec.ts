@@ -4,7 +4,7 @@ import { chooseFirstApps, getShield } from './support/pauseSteps';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
-test('a new user opens an app for 1 min and meets the shield again after 70 s', async ({
+test('after onboarding and a 1 min Unlock, the shield is reapplied within 70 s', async ({
   page,
 }) => {
   await page.goto('/');

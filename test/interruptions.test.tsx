@@ -60,7 +60,7 @@ test('unsaved text survives a restart after a crash', async () => {
 test.each([
   ['Urge Wave', 'How strong is the urge right now?'],
   ['Breathe', 'Pick a rhythm'],
-])('%s starts afresh after 10 minutes in the background', async (practiceName, setupTitle) => {
+])('%s restarts after 10 minutes in the background', async (practiceName, setupTitle) => {
   const app = await renderApp();
   await pressButton(practiceName);
   await pressButton('Start');

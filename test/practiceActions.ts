@@ -39,7 +39,7 @@ export function rateUrge(rating: number) {
   return runAction(() => fireEvent(slider, 'valueChange', rating));
 }
 
-/** Advances Reanimated's frames. The app's clock, and so its JavaScript, stands still. */
+/** Advances Reanimated's frames. The app's clock does not advance, so no app timer fires. */
 export function advanceAnimations(seconds: number) {
   return runAction(() => jest.advanceTimersByTime(seconds * 1000));
 }

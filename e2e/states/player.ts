@@ -5,7 +5,7 @@ import type { PhoneHandle } from '../support/createPhoneHandle';
 import { startRecording } from '../support/playerActions';
 import type { ScreenState } from './ScreenState';
 
-async function playPartway(page: Page, phone: PhoneHandle, title: string) {
+async function playFirstMinutes(page: Page, phone: PhoneHandle, title: string) {
   await startRecording(page, title);
   await phone.advanceSeconds(269);
   await page.getByText(/^4:\d\d$/).waitFor();
@@ -15,18 +15,18 @@ export const PLAYER_STATES: ScreenState[] = [
   {
     name: 'player-deep-rest',
     scenario: 'fake-audio',
-    runSteps: (page, phone) => playPartway(page, phone, 'Non-Sleep Deep Rest'),
+    runSteps: (page, phone) => playFirstMinutes(page, phone, 'Non-Sleep Deep Rest'),
   },
   {
     name: 'player-sleep',
     scenario: 'fake-audio',
-    runSteps: (page, phone) => playPartway(page, phone, 'Sleep meditation'),
+    runSteps: (page, phone) => playFirstMinutes(page, phone, 'Sleep meditation'),
   },
   {
     name: 'player-paused',
     scenario: 'fake-audio',
     runSteps: async (page, phone) => {
-      await playPartway(page, phone, 'Easing anxiety');
+      await playFirstMinutes(page, phone, 'Easing anxiety');
       await pressButton(page, 'Pause audio');
       await getButton(page, 'Play audio').waitFor();
     },
@@ -35,7 +35,7 @@ export const PLAYER_STATES: ScreenState[] = [
     name: 'player-transcript',
     scenario: 'fake-audio',
     runSteps: async (page, phone) => {
-      await playPartway(page, phone, 'Non-Sleep Deep Rest');
+      await playFirstMinutes(page, phone, 'Non-Sleep Deep Rest');
       await pressButton(page, 'Show transcript');
       await getButton(page, 'Hide transcript').waitFor();
     },
@@ -69,7 +69,7 @@ export const PLAYER_STATES: ScreenState[] = [
     name: 'player-bar',
     scenario: 'fake-audio',
     runSteps: async (page, phone) => {
-      await playPartway(page, phone, 'Non-Sleep Deep Rest');
+      await playFirstMinutes(page, phone, 'Non-Sleep Deep Rest');
       await pressButton(page, 'Close');
       await getButton(page, 'Easing anxiety').scrollIntoViewIfNeeded();
     },

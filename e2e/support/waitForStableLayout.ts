@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const LIMITS = { stableFrameCount: 6, maxFrameCount: 45 };
+const FRAME_LIMITS = { stableFrameCount: 6, maxFrameCount: 45 };
 
 /**
  * Resolves once no element has moved or faded for `stableFrameCount` frames. A breath or a wave
@@ -21,5 +21,5 @@ export function waitForStableLayout(page: Page) {
       unchangedFrameCount = layout === previousLayout ? unchangedFrameCount + 1 : 0;
       previousLayout = layout;
     }
-  }, LIMITS);
+  }, FRAME_LIMITS);
 }

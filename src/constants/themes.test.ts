@@ -40,6 +40,7 @@ test.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
 ])('every text colour pair in the %s theme has a contrast of at least 5', (_name, theme) => {
+  // The negated comparison also selects NaN, which a colour in another format produces.
   const lowContrastPairs = listTextColorPairs(theme).filter(
     (pair) => !(getContrastRatio(pair) >= MIN_CONTRAST_RATIO),
   );

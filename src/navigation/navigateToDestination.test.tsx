@@ -30,7 +30,7 @@ function getHeading(name: string) {
 describe.each([
   ['a link', openLink],
   ['a quick action', selectQuickAction],
-])('%s', (_, requestPractice) => {
+])('%s', (_description, requestPractice) => {
   test.each(Object.entries(FIRST_HEADINGS))('opens %s from a cold start', async (id, heading) => {
     const device = createTestDevice();
     requestPractice(device, id);
@@ -131,7 +131,7 @@ test('a link to the running practice keeps its progress', async () => {
   expect(screen.getByText('0:50 left')).toBeOnTheScreen();
 });
 
-test('a link to a practice that was left on its ending starts it afresh', async () => {
+test('a link to a practice that was left on its ending restarts it', async () => {
   const app = await renderApp();
   await startBreathe('Box', '1 min');
   await app.advanceSeconds(60);

@@ -84,7 +84,7 @@ test.each(['delete', ' Delete\r\n', 'DE LETE'])('accepts %j as confirmation', as
   expect(getDeleteButton()).toBeEnabled();
 });
 
-test.each(['', 'delet', "don't delete"])('refuses %j as confirmation', async (text) => {
+test.each(['', 'delet', "don't delete"])('rejects %j as confirmation', async (text) => {
   await launchPopulatedApp();
   await openDeleteDataSheet();
 

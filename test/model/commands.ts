@@ -57,22 +57,22 @@ async function deleteAllData(simulation: Simulation) {
 }
 
 const NO_PARAMETER = fc.constant(null);
-const press = fc.record({
+const pressArbitrary = fc.record({
   tokenRef: fc.constantFrom(...TOKEN_REFS),
   button: fc.constantFrom('primary', 'primary', 'secondary'),
   canOpenAppFromShield: fc.boolean(),
 });
-const callFault = fc.tuple(
+const callFaultArbitrary = fc.tuple(
   fc.constantFrom(...FAULTY_METHODS),
   fc.constantFrom('reject', 'hang', 'hangAfterEffect'),
 );
-const settingsChanges = fc.record({
+const settingsChangesArbitrary = fc.record({
   pausingEnabled: fc.constantFrom(true, true, false),
   windDownEnabled: fc.boolean(),
 });
 
 export const commandArbitrary = fc.oneof(
-  defineCommand('pressShield', press, pressShield, 14),
+  defineCommand('pressShield', pressArbitrary, pressShield, 14),
   defineCommand('tapNotification', NO_PARAMETER, tapNotification, 3),
   defineCommand(
     'chooseOpen',
@@ -126,7 +126,7 @@ export const commandArbitrary = fc.oneof(
   ),
   defineCommand(
     'updateSettings',
-    settingsChanges,
+    settingsChangesArbitrary,
     ({ getRuntime }, changes) =>
       getRuntime().stores.settings.update((settings) => ({ ...settings, ...changes })),
     2,
@@ -142,7 +142,7 @@ export const commandArbitrary = fc.oneof(
   ),
   defineCommand(
     'injectCallFault',
-    callFault,
+    callFaultArbitrary,
     ({ callFaults }, [method, fault]) => callFaults.set(method, fault),
     5,
   ),

@@ -103,7 +103,7 @@ describe('after a failed sync', () => {
     return app;
   }
 
-  test('the shields are removed and Pause home says so', async () => {
+  test('the shields are removed and Pause home reports it', async () => {
     const app = await failSync();
 
     expect(app.screenTime.isShielded(TOKEN_REF)).toBe(false);
@@ -143,7 +143,7 @@ test('Pause home suggests choosing apps again after an unknown token', async () 
 });
 
 describe('a render crash', () => {
-  test('removes the shields and says so', async () => {
+  test('removes the shields and reports it', async () => {
     const app = await renderApp();
 
     await crashRender(app);

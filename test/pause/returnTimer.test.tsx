@@ -75,7 +75,7 @@ describe('the shield returns on time and not before', () => {
     await expectShieldAfterSeconds(app, 300);
   });
 
-  test('for 25 Unlocks in a row', async () => {
+  test('for 25 consecutive Unlocks', async () => {
     const app = await renderApp();
 
     for (let unlockIndex = 0; unlockIndex < 25; unlockIndex += 1) {

@@ -60,7 +60,7 @@ test('Pause home reports an unreadable history after a pause', async () => {
   expect(screen.getByText("Couldn't open your pause history")).toBeOnTheScreen();
 });
 
-test('a retry that fails again says so', async () => {
+test('a retry that fails again is reported', async () => {
   await relaunchWithCorruptStore('settings');
 
   await pressButton('Try again');

@@ -15,7 +15,7 @@ export function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropPr
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      // With the keyboard up, a tap hides it and leaves the sheet at index 0.
+      // While the keyboard is visible, a tap hides it and leaves the sheet at index 0.
       pressBehavior={isKeyboardVisible ? 0 : 'close'}
       onPress={() => Keyboard.dismiss()}
       style={[style, { backgroundColor: theme.colors.backdrop }]}

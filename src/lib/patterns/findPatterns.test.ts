@@ -16,7 +16,7 @@ function summarizeEvents(events) {
   return findPatterns(events, [], START_TIME);
 }
 
-test('four events are not enough', () => {
+test('four events are below the threshold', () => {
   expect(summarizeEvents(buildPauseEvents(4))).toBeNull();
 });
 

@@ -16,7 +16,7 @@ test('an unlock file without a record is added as active', () => {
 test.each([
   [57, 'cancelled'],
   [58, 'expired'],
-])('a one-minute Unlock whose file is gone after %i s is %s', (seconds, expectedState) => {
+])('a one-minute Unlock whose file is absent after %i s is %s', (seconds, expectedState) => {
   expect(mergeUnlocks([unlock], [], addSeconds(START_TIME, seconds))).toMatchObject([
     { state: expectedState },
   ]);

@@ -22,7 +22,7 @@ async function playForSeconds(seconds) {
 }
 
 describe('play', () => {
-  test('is the first call that reaches the audio service', () => {
+  test('must precede any call to the audio service', () => {
     const audioPlayer = { configureSession: jest.fn(), loadTrack: jest.fn() };
 
     createPlayerController({ audioPlayer, clock: createPlayer().clock }).stop();

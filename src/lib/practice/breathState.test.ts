@@ -50,7 +50,7 @@ test.each([0, 0.999])('matches a simulation at %d s past every second', (offsetS
   });
 });
 
-test('every session ends on empty lungs', () => {
+test('every session ends at an expansion of 0', () => {
   checkEverySession((session) => {
     const lastState = getBreathState(session, session.durationSeconds - 0.001);
 

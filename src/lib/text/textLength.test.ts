@@ -4,7 +4,7 @@ test('text at the limit is accepted', () => {
   expect(validateLengthChange('', 'abc', 3)).toBeNull();
 });
 
-test('text over the limit is refused', () => {
+test('text over the limit is rejected', () => {
   expect(validateLengthChange('', 'abcd', 3)).toContain('3 characters');
 });
 

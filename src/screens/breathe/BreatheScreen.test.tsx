@@ -34,7 +34,7 @@ test('each phase is announced once', async () => {
   expect(app.accessibility.announcements).toEqual(['Breathe in', 'Hold', 'Breathe out', 'Hold']);
 });
 
-test('the count is right after a stall', async () => {
+test('the count is correct after a stall', async () => {
   const { clock } = await renderApp();
   await startBreathe('Box');
 
@@ -122,7 +122,7 @@ describe('shape', () => {
     expect(screen.queryByTestId('box-marker')).toBeNull();
   });
 
-  test('it keeps breathing while no JavaScript timer fires', async () => {
+  test('it animates while no JavaScript timer fires', async () => {
     await renderApp();
     await startBreathe('Even');
 
@@ -133,7 +133,7 @@ describe('shape', () => {
     expect(getStyle('breath-fill').transform).toEqual([{ scale: expect.closeTo(0.62) }]);
   });
 
-  test('it stands still while paused', async () => {
+  test('it does not animate while paused', async () => {
     const app = await renderApp();
     await startBreathe('Even');
     await app.advanceSeconds(5);

@@ -37,7 +37,7 @@ describe('adding', () => {
     expect(getListedItemTexts()).toEqual(['Ring Sam']);
   });
 
-  test('blank text is refused with a message', async () => {
+  test('blank text is rejected with a message', async () => {
     await renderInsteadList();
 
     await addInsteadItem('   ');
@@ -46,7 +46,7 @@ describe('adding', () => {
     expect(getListedItemTexts()).toEqual([]);
   });
 
-  test('80 emoji fit', async () => {
+  test('80 emoji are accepted', async () => {
     await renderInsteadList();
 
     await addInsteadItem('🌿'.repeat(80));
@@ -54,7 +54,7 @@ describe('adding', () => {
     expect(getListedItemTexts()).toEqual(['🌿'.repeat(80)]);
   });
 
-  test('an 81st character is refused with a message', async () => {
+  test('an 81st character is rejected with a message', async () => {
     await renderInsteadList();
 
     await typeText('New Instead List item', 'a'.repeat(81));

@@ -103,7 +103,7 @@ describe('blank entry', () => {
 });
 
 describe('length limit', () => {
-  test('the remaining length is hidden far from the limit', async () => {
+  test('the remaining length is hidden at 1,000 characters below the limit', async () => {
     await renderEditor('a'.repeat(19_000));
 
     expect(screen.queryByText(/characters left/)).toBeNull();
@@ -115,7 +115,7 @@ describe('length limit', () => {
     expect(screen.getByText('1 character left')).toBeOnTheScreen();
   });
 
-  test('a paste past the limit is refused whole, with a message', async () => {
+  test('a paste past the limit is rejected with a message, not truncated', async () => {
     await renderEditor();
 
     await typeEntryBody(`Stored${'🌿'.repeat(19_995)}`);

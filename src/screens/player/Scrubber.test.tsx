@@ -34,7 +34,7 @@ test('does not seek during a drag', async () => {
   expect(audioPlayer.getPositionSeconds()).toBe(0);
 });
 
-test('plays on from where the drag ends', async () => {
+test('resumes from the position at which the drag ends', async () => {
   const app = await renderPlayer();
   await dragToPosition(300);
 

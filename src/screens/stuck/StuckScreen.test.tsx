@@ -97,7 +97,7 @@ describe('the stored event', () => {
   });
 });
 
-test('the breath waits while the Pause sheet covers it', async () => {
+test('the breath timer pauses while the Pause sheet covers it', async () => {
   const app = await renderStep(2);
   await app.advanceSeconds(2);
 
@@ -138,7 +138,7 @@ describe('choosing one next thing', () => {
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Feed the cat');
   });
 
-  test('text over 80 characters is refused with a message', async () => {
+  test('text over 80 characters is rejected with a message', async () => {
     await renderStep(3);
 
     await typeText(FIELD_LABEL, 'a'.repeat(81));
@@ -183,7 +183,7 @@ describe('choosing one next thing', () => {
 });
 
 describe('"Lock my phone for now"', () => {
-  test('brings the pause back for an open app', async () => {
+  test('cancels an active Unlock', async () => {
     const app = await renderApp();
     await openPauseSheet(app);
     await pressButton('Open for 5 min');
@@ -204,7 +204,7 @@ describe('"Lock my phone for now"', () => {
     expect(screen.getByText('Press the side button.')).toBeOnTheScreen();
   });
 
-  test('leaves Pause home for when the phone is unlocked', async () => {
+  test('closes when the app enters the background', async () => {
     const app = await renderStep(3);
     await pressButton(LOCK_LABEL);
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ReduceMotion } from 'react-native-reanimated';
 
 import { pressButton, runAction, selectRadio, showKeyboard, typeText } from '@test/actions';
 import { START_TIME } from '@test/builders';
@@ -37,7 +38,7 @@ describe('choosing', () => {
     ]);
   });
 
-  test('the opened result gives the end time and the way back', async () => {
+  test('the opened result shows the end time and the instruction to switch apps', async () => {
     await renderSheet();
 
     await pressButton('Open for 5 min');
@@ -92,7 +93,7 @@ describe('choosing', () => {
 });
 
 describe('input', () => {
-  test('a hope over 120 characters is refused with a message', async () => {
+  test('a hope over 120 characters is rejected with a message', async () => {
     await renderSheet();
     await typeText(HOPE_LABEL, 'a break');
 
@@ -122,7 +123,7 @@ describe('input', () => {
     expect(screen.getByRole('button', { name: 'Open for 5 min' })).toBeEnabled();
   });
 
-  test('the breath is hidden while the keyboard is up', async () => {
+  test('the breath is hidden while the keyboard is visible', async () => {
     await renderSheet();
 
     await showKeyboard();
@@ -168,5 +169,10 @@ describe('accessibility', () => {
     await openPauseSheet(await launchApp(device));
 
     expect(screen.getByText('What are you hoping to find?')).toBeOnTheScreen();
+    // The test renderer has no layout, so only the props show that the sheet would be in view.
+    expect(screen.UNSAFE_getByProps({ enablePanDownToClose: true }).props).toMatchObject({
+      overrideReduceMotion: ReduceMotion.Never,
+      animationConfigs: { duration: 1 },
+    });
   });
 });

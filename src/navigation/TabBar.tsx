@@ -1,7 +1,4 @@
-import {
-  BottomTabBarHeightCallbackContext,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -21,7 +18,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { haptics } = useServices();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  const reportLayout = use(TabBarLayoutCallbackContext);
   const selectedRouteName = state.routeNames[state.index];
 
   function selectTab(routeName: string): void {
@@ -30,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   return (
-    <View onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
+    <View onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}>
       <MiniPlayer />
       <View style={styles.bar(insets.bottom)}>
         {TABS.map(({ routeName, icon }) => (

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,7 @@ interface ScreenProps {
 /** The frame of every screen: safe areas, keyboard avoidance and the snackbar's position. */
 export function Screen({ header, footer, isScrollable = true, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const tabBarHeight = use(BottomTabBarHeightContext);
+  const tabBarHeight = use(TabBarLayoutContext)?.height;
   const [footerHeight, setFooterHeight] = useState(0);
   useSnackbarOffset((tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0));
 

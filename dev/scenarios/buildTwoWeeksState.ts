@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { PauseEvent } from '@/lib/storage/schemas';
 
 import {
-  buildActiveUnlock,
+  buildExpiredUnlocks,
   buildInsteadItems,
   buildJournalEntry,
   buildPauseEvent,
@@ -95,9 +95,7 @@ export function buildTwoWeeksState(now: Date): ScenarioState {
     settings: { windDownEnabled: true },
     notifications: { permission: 'granted' },
     pauseEvents,
-    unlocks: pauseEvents.flatMap(({ at, openMinutes }) =>
-      openMinutes ? { ...buildActiveUnlock(new Date(at), openMinutes), state: 'expired' } : [],
-    ),
+    unlocks: buildExpiredUnlocks(pauseEvents),
     urgeSessions: URGE_SESSIONS.map(({ dayCount, clockTime, ...session }) => ({
       id: crypto.randomUUID(),
       at: getPastTime(now, dayCount, clockTime).toISOString(),

@@ -2,7 +2,13 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
-import type { AppSelection, InsteadItem, JournalEntry, PauseEvent } from '@/lib/storage/schemas';
+import type {
+  AppSelection,
+  InsteadItem,
+  JournalEntry,
+  PauseEvent,
+  Unlock,
+} from '@/lib/storage/schemas';
 import { parseClockTime } from '@/lib/time/clockTime';
 import type { ActiveUnlock, QueuedAction } from '@/services/ScreenTime';
 
@@ -33,6 +39,15 @@ export function buildActiveUnlock(
 ): ActiveUnlock {
   const endsAt = addMinutes(time, minutes).toISOString();
   return { id: crypto.randomUUID(), tokenRef, startedAt: time.toISOString(), minutes, endsAt };
+}
+
+/** One expired Unlock for each of `events` that has `openMinutes`. */
+export function buildExpiredUnlocks(events: readonly PauseEvent[]): Unlock[] {
+  return events.flatMap(({ at, openMinutes }): Unlock[] =>
+    openMinutes === null
+      ? []
+      : [{ ...buildActiveUnlock(new Date(at), openMinutes), state: 'expired' }],
+  );
 }
 
 /** Without `overrides`, a press of "Open for…" that awaits a choice. */

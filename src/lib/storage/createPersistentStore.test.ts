@@ -152,7 +152,7 @@ test('reset leaves a readable store unchanged', async () => {
   expect(readStoredTexts(storage)).toEqual(['a']);
 });
 
-test('close finishes earlier updates and refuses later ones', async () => {
+test('close finishes earlier updates and ignores later ones', async () => {
   const storage = createFakeStorage();
   const store = createStore(storage);
 

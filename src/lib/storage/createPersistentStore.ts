@@ -33,7 +33,7 @@ export interface PersistentStore<Data> extends Observable<StoreState<Data>> {
   /** Overwrites an unreadable value. */
   reset: () => Promise<boolean>;
   hasFailedWrite: () => boolean;
-  /** Refuses further changes and finishes the pending writes. */
+  /** Ignores further changes and finishes the pending writes. */
   close: () => Promise<void>;
 }
 

@@ -3,7 +3,7 @@ import storesVersion1 from '@test/fixtures/stores-v1.json';
 
 import { createStores } from './createStores';
 
-test('every store at format version 1 opens whole', async () => {
+test('every store at format version 1 loads without data loss', async () => {
   const storage = createFakeStorage();
   for (const [key, value] of Object.entries(storesVersion1))
     storage.values.set(key, JSON.stringify(value));
